@@ -1,0 +1,44 @@
+import {
+  SchedulableTriggerInputTypes,
+  type NotificationRequest,
+  type NotificationRequestInput,
+} from 'expo-notifications';
+import * as v from 'valibot';
+import type { Reminder, ReminderKind } from '../../types';
+import { DAILY_CHANNEL, SESSION_CHANNEL } from './channels';
+
+/** Android's stand-in for the live activity. It is posted by the widgets' code, not by the Notifier. */
+export const ONGOING_ID = 'ongoing:session';
+export const REAPPLY_CATEGORY = 'reapply';
+
+const isKind = (id: string, kind: ReminderKind): boolean => id.startsWith(`${kind}:`);
+
+export function toRequest({ id, at, text }: Reminder, when: 'now' | 'on time'): NotificationRequestInput {
+  const [title, ...lines] = text.split('\n');
+  const isDaily = isKind(id, 'summary') || isKind(id, 'high-uv');
+  const channelId = isDaily ? DAILY_CHANNEL : SESSION_CHANNEL;
+  return {
+    identifier: id,
+    content: {
+      title,
+      body: lines.join('\n'),
+      // iOS reads a date trigger back as a bare interval, so the reminder travels with its request.
+      data: { at, text },
+      sound: true,
+      interruptionLevel: isDaily ? 'active' : 'timeSensitive',
+      priority: isDaily ? 'default' : 'max',
+      ...(isKind(id, 'reapply') && { categoryIdentifier: REAPPLY_CATEGORY }),
+    },
+    trigger:
+      when === 'now' ? { channelId } : { type: SchedulableTriggerInputTypes.DATE, date: at, channelId },
+  };
+}
+
+const Carried = v.object({ at: v.number(), text: v.string() });
+
+/** The reminders among the requests, leaving out whatever `toRequest` did not make. */
+export function toReminders(requests: NotificationRequest[]): Reminder[] {
+  return requests.flatMap(({ identifier: id, content: { data } }) =>
+    v.is(Carried, data) ? [{ id, at: data.at, text: data.text }] : [],
+  );
+}
