@@ -2,5 +2,5 @@ import haversine from 'haversine-distance';
 import type { Coordinates } from '../types';
 
 export function distanceKm(a: Coordinates, b: Coordinates): number {
-  return haversine([a.lon, a.lat], [b.lon, b.lat]) / 1000;
+  return haversine(a, b) / 1000;
 }

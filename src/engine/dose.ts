@@ -11,6 +11,8 @@ const BEACH_FACTOR = 1.25;
 const APPLIED_SHARE = 0.5;
 const TAN_SHARE = 0.5;
 const TAN_DAY_SHARE = 0.75;
+/** Sums of doses carry rounding error, which must not pass for time left. */
+const NEGLIGIBLE_J = 0.01;
 
 /** J/m² that reach the skin in one minute of UV 1. */
 function joulesPerUvMinute({ spf, beach }: Exposure): number {
@@ -32,7 +34,7 @@ export function limitFor(skinType: SkinType, mode: SessionMode, earlierJ = 0): n
   const burn = BURN_DOSE_J[skinType];
   const left =
     mode === 'burn' ? burn - earlierJ : Math.min(TAN_SHARE * burn, TAN_DAY_SHARE * burn - earlierJ);
-  return Math.max(0, left);
+  return left < NEGLIGIBLE_J ? 0 : left;
 }
 
 export interface Estimate {

@@ -27,6 +27,10 @@ function wallClock(at: Instant, timezone: string): Date {
   return new UTCDateMini(at - rulesOf(timezone).utcOffset(at) * MINUTE);
 }
 
+export function sameClocks(at: Instant, timezone: string, other: string): boolean {
+  return rulesOf(timezone).utcOffset(at) === rulesOf(other).utcOffset(at);
+}
+
 const dateOf = (wall: Date): LocalDate => wall.toISOString().slice(0, 10);
 
 export function localDate(at: Instant, timezone: string): LocalDate {

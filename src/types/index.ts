@@ -136,10 +136,11 @@ export interface AlertSettings {
   highUvThreshold: number;
 }
 
-/** A high UV alert that the system has accepted. Once `at` has passed, that place has had its alert. */
+/** A high UV alert that the system has accepted for one place and day. */
 export interface HighUvMark extends Coordinates {
   date: LocalDate;
-  at: Instant;
+  /** Null once it has gone off, so that setting the clock back does not repeat it. */
+  dueAt: Instant | null;
 }
 
 export interface StoreEntitlement {
@@ -166,4 +167,23 @@ export interface Reminder {
   id: string;
   at: Instant;
   text: string;
+}
+
+/** What the app holds in memory of all that it has stored. Everything on screen is derived from this. */
+export interface Facts {
+  /** Null until onboarding is done. */
+  profile: Profile | null;
+  entitlement: Entitlement | null;
+  alerts: AlertSettings;
+  highUvMarks: HighUvMark[];
+  places: Place[];
+  activePlaceId: string | null;
+  /** Location was refused or turned off, so the current place is hidden. */
+  locationOff: boolean;
+  /** By place id, for the places read so far. Null where a place has no forecast. */
+  forecasts: Record<string, ForecastCache | null>;
+  /** The active session and the latest finished ones. */
+  sessions: Session[];
+  /** A finished session whose summary has yet to open. */
+  unseenSummaryId: string | null;
 }
