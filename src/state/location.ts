@@ -1,0 +1,50 @@
+import pTimeout from 'p-timeout';
+import { arriveAt, coarsen, currentPlace, sameSpot } from '../engine/places';
+import { MINUTE } from '../engine/zonedTime';
+import { type App, ask, factsOf } from './app';
+import { refresh } from './forecasts';
+import { update } from './update';
+
+const FIX_TIMEOUT = 2 * MINUTE;
+
+async function takeFix(app: App, wanted: () => boolean): Promise<void> {
+  const { locator, places, device } = app.services;
+  const spot = coarsen(await pTimeout(locator.position(), { milliseconds: FIX_TIMEOUT }));
+  const last = currentPlace(factsOf(app));
+  if (last && sameSpot(last, spot)) return;
+
+  const match = await places.describe(spot.lat, spot.lon);
+  await update(app, (facts, now) => (wanted() ? arriveAt(facts, match, device.newId(), now) : facts));
+  const place = currentPlace(factsOf(app));
+  if (place) await refresh(app, place);
+}
+
+/** Follows the location permission and, where it is granted, moves the current place to a fresh fix. */
+export async function locate(app: App, { prompt = false } = {}): Promise<void> {
+  const { store, services } = app;
+  // Before onboarding has asked, a permission left over from earlier use is not acted on.
+  if (!prompt && !factsOf(app).profile && store.getState().location === null) return;
+  try {
+    const location = await (prompt ? services.locator.requestPermission() : services.locator.permission());
+    const wanted = ask(app, 'location');
+    store.setState({ location, fix: location === 'granted' ? 'seeking' : 'idle' });
+    const locationOff = location === 'denied';
+    if (location !== 'unasked' && locationOff !== factsOf(app).locationOff) {
+      await update(app, (facts) => ({ ...facts, locationOff }));
+    }
+    if (location !== 'granted') return;
+    const fix = await takeFix(app, wanted).then(
+      () => 'idle' as const,
+      () => 'failed' as const,
+    );
+    if (wanted()) store.setState({ fix });
+  } catch {
+    store.setState({ fix: 'failed' });
+  }
+}
+
+/** Asks for the permission or, once it has been refused, opens the system's settings. */
+export function turnOnLocation(app: App): Promise<void> {
+  const refused = app.store.getState().location === 'denied';
+  return refused ? app.services.device.openSettings() : locate(app, { prompt: true });
+}

@@ -1,0 +1,51 @@
+import { dueReminders } from '../engine/reminders/plan';
+import type { Situation } from '../engine/situation';
+import { MINUTE } from '../engine/zonedTime';
+import type { Reminder } from '../types';
+import type { App } from './app';
+
+/** A notification whose time has just come is on its way, and cancelling it would lose the alert. */
+const DELIVERY_WINDOW = MINUTE;
+
+const succeeds = (call: Promise<void>): Promise<boolean> =>
+  call.then(
+    () => true,
+    () => false,
+  );
+
+/**
+ * Makes the pending notifications exactly those that are due. Gives the ones that the system now holds,
+ * or null if it could not be asked.
+ */
+export async function alignReminders(
+  { services: { notifier }, store }: App,
+  situationNow: () => Situation,
+): Promise<{ situation: Situation; scheduled: Reminder[] } | null> {
+  try {
+    const [notifications, pending] = await Promise.all([notifier.permission(), notifier.pending()]);
+    // Read after `pending`, or one delivered in between would look both due and missing.
+    const situation = situationNow();
+    const due = notifications === 'granted' ? dueReminders(situation) : [];
+
+    const scheduled: Reminder[] = [];
+    for (const reminder of due) {
+      const { id, at, text } = reminder;
+      const held = pending.some((other) => other.id === id && other.at === at && other.text === text);
+      if (held || (await succeeds(notifier.schedule(id, at, text)))) scheduled.push(reminder);
+    }
+
+    const isArriving = ({ at }: Reminder): boolean =>
+      at <= situation.now && at > situation.now - DELIVERY_WINDOW;
+    const unwanted = pending.filter((held) => !isArriving(held) && !due.some(({ id }) => id === held.id));
+    const cancelled = await Promise.all(unwanted.map(({ id }) => succeeds(notifier.cancel(id))));
+
+    store.setState({
+      notifications,
+      remindersFailed: scheduled.length < due.length || cancelled.includes(false),
+    });
+    return { situation, scheduled };
+  } catch {
+    store.setState({ remindersFailed: true });
+    return null;
+  }
+}
