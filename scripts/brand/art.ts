@@ -1,7 +1,7 @@
 // An hourglass with the noon sun in its upper bulb and dunes in its lower. Drawings are 1024 wide, around 0,0.
 import { charcoal, ivory, type Palette } from '../../src/constants/palettes';
 
-/** 'bold' is for 48 pixels and under. */
+/** 'bold' is for the favicon, where rays would blur. */
 type Cut = 'fine' | 'bold';
 
 const GLASS = `M-186 -304H186Q208 -304 212 -282C224 -212 214 -160 166 -110C122 -64 34 -44 34 0
@@ -43,10 +43,11 @@ function hourglass(barColour: string, glassTop: string, cut: Cut): string {
 }
 
 /** Android tints this itself and reads only its opacity. */
-function stencil(cut: Cut): string {
+function stencil(): string {
   return `<mask id="holes">
-      <path d="${GLASS}" fill="white"/>${sun('black', cut)}
-      <path d="M0 150L140 246H-140Z" stroke="black" stroke-width="24" stroke-linejoin="round"/>
+      <path d="${GLASS}" fill="white"/>${sun('black', 'fine')}
+      <path d="M0 56V166C50 166 90 214 164 228V258H-164V228C-90 214 -50 166 0 166"
+        stroke="black" stroke-width="18" stroke-linejoin="round" stroke-linecap="round"/>
     </mask>
     <path d="${GLASS}" fill="white" mask="url(#holes)"/>${bars('white')}`;
 }
@@ -64,8 +65,8 @@ const ADAPTIVE_SCALE = 0.66;
 export const icon = svg(ground(), scaled(1.08, onDark('fine')));
 export const adaptiveBackground = svg(ground());
 export const adaptiveForeground = svg(scaled(ADAPTIVE_SCALE, onDark('fine')));
-export const adaptiveMonochrome = svg(scaled(ADAPTIVE_SCALE, stencil('fine')));
-export const notification = svg(scaled(1.3, stencil('bold')));
+export const adaptiveMonochrome = svg(scaled(ADAPTIVE_SCALE, stencil()));
+export const notification = svg(scaled(1.3, stencil()));
 export const favicon = svg(ground(224), scaled(1.2, onDark('bold')));
 
 export function splash({ scheme, accent, accentWash }: Palette): string {
