@@ -4,14 +4,15 @@ import {
   type NotificationRequestInput,
 } from 'expo-notifications';
 import * as v from 'valibot';
+import { partsOf } from '../../engine/reminders/ids';
 import type { Reminder, ReminderKind } from '../../types';
 import { DAILY_CHANNEL, SESSION_CHANNEL } from './channels';
 
-/** Android's stand-in for the live activity. It is posted by the widgets' code, not by the Notifier. */
+/** Android's counterpart of the live activity. The Surfaces post it, not the Notifier. */
 export const ONGOING_ID = 'ongoing:session';
 export const REAPPLY_CATEGORY = 'reapply';
 
-const isKind = (id: string, kind: ReminderKind): boolean => id.startsWith(`${kind}:`);
+const isKind = (id: string, kind: ReminderKind): boolean => partsOf(id)[0] === kind;
 
 export function toRequest({ id, at, text }: Reminder, when: 'now' | 'on time'): NotificationRequestInput {
   const [title, ...lines] = text.split('\n');
