@@ -28,13 +28,17 @@ export function homeFace({ locked, reading }: WidgetEntry): HomeFace {
   return locked ? LOCKED : { kind: 'reading', ...reading };
 }
 
+/** The first half hour after the redraw that follows one at `now`. */
+export function standsUntil(now: Instant): Instant {
+  return (Math.floor(now / REDRAW_EVERY) + 2) * REDRAW_EVERY;
+}
+
 /**
  * A face for a widget that stands still between redraws. So that it is never low, it has the highest UV from
- * now to the first half hour after the next redraw, and it names that time in case the redraw comes late.
+ * now to `standsUntil`, and it names that time in case the redraw comes late.
  */
 export function standingFace(source: WidgetSource | null, now: Instant): HomeFace {
-  const horizon = (Math.floor(now / REDRAW_EVERY) + 2) * REDRAW_EVERY;
-  const until = Math.min(horizon, source?.hourly.at(-1)?.time ?? now);
+  const until = Math.min(standsUntil(now), source?.hourly.at(-1)?.time ?? now);
   const [current = EMPTY, ...coming] = timelineOf(source, now)
     .filter(({ at }) => at < until)
     .map(homeFace);
@@ -47,13 +51,15 @@ export function standingFace(source: WidgetSource | null, now: Instant): HomeFac
   return { ...current, uv, level, levelName, until: `Max until ${weekday} ${formatHour(until, source)}` };
 }
 
+export function spokenUv({ uv, levelName }: WidgetReading): string {
+  return `UV ${uv}, ${levelName}`;
+}
+
 /** The face as a screen reader says it. */
 export function spokenFace(face: HomeFace, withHours: boolean): string {
   if (face.kind !== 'reading') return `${face.title}. ${face.detail}`;
   const hours = withHours
     ? [face.hoursTitle, ...face.hours.map(({ label, uv }) => `${label}, UV ${uv}`)]
     : [];
-  return [face.place, `UV ${face.uv}, ${face.levelName}`, face.until, face.peak, ...hours]
-    .filter(Boolean)
-    .join('. ');
+  return [face.place, spokenUv(face), face.until, face.peak, ...hours].filter(Boolean).join('. ');
 }

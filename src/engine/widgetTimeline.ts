@@ -5,7 +5,7 @@ import type { Situation } from './situation';
 import { levelOf, shownUv, type UvLevelId } from './uvLevel';
 import { dayAround, formatHour, HOUR } from './zonedTime';
 
-const HOURS_SHOWN = 5;
+const HOURS_SHOWN = 4;
 
 /** All that the widgets depend on, besides the time. */
 export interface WidgetSource extends ClockFace {

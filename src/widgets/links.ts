@@ -1,0 +1,2 @@
+export const TODAY_URL = 'noonglass:///';
+export const SESSION_URL = 'noonglass:///session';
