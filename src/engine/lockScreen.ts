@@ -2,6 +2,7 @@
 import type { Instant, Session, Span } from '../types';
 import { SHOWN_MINUTES_CAP } from './dose';
 import { type Outlook, outlookOf } from './outlook';
+import { NO_BURN } from './phrases';
 import { REAPPLY_EVERY } from './session';
 import type { Situation } from './situation';
 import { formatTime, MINUTE, SECOND } from './zonedTime';
@@ -50,7 +51,7 @@ export function lockScreenContent({ outing, phone, now }: Situation): LockScreen
   const title = {
     counting: `${mode} limit at ${endTime}`,
     paused: `Paused at ${clock(session.pausedAt ?? now)}`,
-    noBurn: 'No burn expected today',
+    noBurn: NO_BURN,
     underLimit: 'Under your limit',
   }[state];
   const endLine = isLimit ? `Leave the sun by ${endTime}` : `Session ends at ${endTime}`;

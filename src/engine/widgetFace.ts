@@ -48,7 +48,7 @@ export function standingFace(source: WidgetSource | null, now: Instant): HomeFac
     .filter((face) => face.kind === 'reading')
     .reduce((highest, face) => (face.uv > highest.uv ? face : highest), current);
   const weekday = formatDate(localDate(until, source.timezone), 'EEE');
-  return { ...current, uv, level, levelName, until: `Max until ${weekday} ${formatHour(until, source)}` };
+  return { ...current, uv, level, levelName, until: `Max to ${weekday} ${formatHour(until, source)}` };
 }
 
 export function spokenUv({ uv, levelName }: WidgetReading): string {

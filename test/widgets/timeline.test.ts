@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { peakWithin, uvAt } from '../../src/engine/curve';
 import { levelOf, shownUv } from '../../src/engine/uvLevel';
@@ -136,9 +136,9 @@ describe('a face that stands between redraws', () => {
     expect(faceAt(at('09:05'))).toMatchObject({
       uv: 8,
       levelName: 'Very high',
-      until: 'Max until Tue 10:00',
+      until: 'Max to Tue 10:00',
     });
-    expect(faceAt(at('15:00', 1))).toMatchObject({ uv: 6, levelName: 'High', until: 'Max until Wed 16:00' });
+    expect(faceAt(at('15:00', 1))).toMatchObject({ uv: 6, levelName: 'High', until: 'Max to Wed 16:00' });
   });
 
   it('is never below Today before the next redraw', () => {
@@ -153,7 +153,7 @@ describe('a face that stands between redraws', () => {
 
   it('vouches for nothing beyond the forecast', () => {
     const hourly = steady(8).slice(0, 13);
-    expect(faceAt(at('11:50'), { hourly }).until).toBe('Max until Tue 12:00');
+    expect(faceAt(at('11:50'), { hourly }).until).toBe('Max to Tue 12:00');
     expect(faceAt(at('12:00'), { hourly }).kind).toBe('empty');
   });
 });
