@@ -1,16 +1,16 @@
 import { dequal } from 'dequal';
-import type { ClockFace, Instant, Span } from '../types';
+import type { ClockFace, Forecast, Instant, Span } from '../types';
 import { type Curve, peakWithin, spansShowing, uvAt } from './curve';
 import type { Situation } from './situation';
+import { uvDay } from './uvDay';
 import { levelOf, shownUv, type UvLevelId } from './uvLevel';
-import { dayAround, formatHour, HOUR } from './zonedTime';
+import { dayAround, formatHour, HOUR, localDate } from './zonedTime';
 
 const HOURS_SHOWN = 4;
 
 /** All that the widgets depend on, besides the time. */
-export interface WidgetSource extends ClockFace {
+export interface WidgetSource extends ClockFace, Forecast {
   place: string;
-  hourly: Curve;
   pro: boolean;
 }
 
@@ -45,7 +45,8 @@ export interface WidgetEntry {
 export function widgetSource({ here, pro, phone }: Situation): WidgetSource | null {
   if (!here) return null;
   const { name, timezone } = here.place;
-  return { place: name, timezone, uses24h: phone.uses24h, hourly: here.forecast.hourly, pro };
+  const { hourly, daily, source } = here.forecast;
+  return { place: name, timezone, uses24h: phone.uses24h, hourly, daily, source, pro };
 }
 
 /** Drops each entry that shows the same as the one before it. */
@@ -80,9 +81,9 @@ function entriesWithin(source: WidgetSource, hours: WidgetHour[], span: Span): W
   const { place, hourly, timezone, pro } = source;
   const day = dayAround(span.from, timezone);
   const tomorrowEnds = dayAround(day.to, timezone).to;
-  const top = peakWithin(hourly, { from: day.from, to: day.to - 1 });
-  const peak =
-    shownUv(top.uv) > 0 ? `Peak ${shownUv(top.uv)} at ${formatHour(top.time, source)}` : 'Peak 0 today';
+  const today = uvDay(source, localDate(span.from, timezone), timezone);
+  const when = today.peakAt === null ? 'today' : `at ${formatHour(today.peakAt, source)}`;
+  const peak = `Peak ${shownUv(today.peak)} ${when}`;
 
   return turningPoints(hourly, span).map((at, index, all) => {
     // Read in the middle of the stretch: at its edge, rounding error could give the neighbour's number.

@@ -99,6 +99,12 @@ describe('the widget timeline', () => {
     expect(readingAt(at('02:00')).hoursTitle).toBe('Next hours');
   });
 
+  it('shows a stated peak that lies between the hours, as Today does', () => {
+    const given = situation();
+    given.here.forecast.daily = [{ date: '2027-01-12', uvMax: 12.6 }];
+    expect(widgetTimeline(given)[0].reading.peak).toBe('Peak 13 today');
+  });
+
   it('gives a polar night no peak time', () => {
     expect(readingAt(at('12:00'), { hourly: steady(0.2) })).toMatchObject({
       uv: 0,
