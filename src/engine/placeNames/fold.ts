@@ -1,0 +1,39 @@
+// Names and queries meet as keys: lower case, with no accents, punctuation or spaces.
+import removeAccents from 'remove-accents';
+
+/** Accents, Hebrew and Arabic vowel points, apostrophes and invisible joiners: none of them ends a word. */
+const SILENT =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670]|['`\u00ad\u02b9-\u02ff\u05f3\u05f4\u0640\u2018\u2019\u200b-\u200f]/g;
+/** Spaces, punctuation, symbols and emoji. */
+const BREAKS =
+  /[^a-z0-9\u00c0-\u1fff\u2c00-\u2dff\u3005-\u3007\u3041-\ud7ff]|[\u00d7\u00f7\u05be\u060c\u30fb]/;
+
+/** Letters that people type as others, beyond those that remove-accents knows. */
+const TYPED_AS: Record<string, string> = {
+  ß: 'ss',
+  ə: 'a',
+  ǝ: 'a',
+  ς: 'σ',
+  '\u0629': '\u0647', // teh marbuta: heh
+  '\u0649': '\u064a', // alef maksura: yeh
+  '\u06cc': '\u064a', // Persian yeh: yeh
+  '\u06a9': '\u0643', // keheh: kaf
+};
+
+export function wordsOf(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(SILENT, '')
+    .replace(
+      /[\u00df-\u0268ς\u0629\u0649\u06cc\u06a9]/g,
+      (letter) => TYPED_AS[letter] ?? removeAccents(letter),
+    )
+    .normalize('NFC')
+    .split(BREAKS)
+    .filter(Boolean);
+}
+
+export function keyOf(text: string): string {
+  return wordsOf(text).join('');
+}

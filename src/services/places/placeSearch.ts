@@ -1,0 +1,36 @@
+import { LONGEST_QUERY, SHORTEST_QUERY } from '../../engine/placeNames/limits';
+import { localityAt, WIDEST_TOWN_KM } from '../../engine/placeNames/locality';
+import type { PlaceSearch, SqlConnection } from '../contracts';
+import { findByName } from './byName';
+import { townsAround } from './byPosition';
+
+/** Most people are this close to a town, and then one small look-up finds it. */
+const USUAL_REACH_KM = 8;
+
+/** `openAtlas` is called for every look-up, so it should keep its connection. */
+export function createPlaceSearch(openAtlas: () => Promise<SqlConnection>): PlaceSearch {
+  return {
+    async prepare() {
+      await openAtlas();
+    },
+    async find(text) {
+      const query = text.trim();
+      if (query.length > LONGEST_QUERY) {
+        throw new RangeError(`A search can be at most ${LONGEST_QUERY} characters long.`);
+      }
+      return query.length < SHORTEST_QUERY ? [] : findByName(await openAtlas(), query);
+    },
+    async nearest(lat, lon) {
+      const [{ place, distanceKm, elevationM }] = await townsAround(
+        await openAtlas(),
+        { lat, lon },
+        USUAL_REACH_KM,
+      );
+      return { ...place, distanceKm, elevationM };
+    },
+    async describe(lat, lon) {
+      const towns = await townsAround(await openAtlas(), { lat, lon }, WIDEST_TOWN_KM);
+      return localityAt({ lat, lon }, towns[0], towns);
+    },
+  };
+}
