@@ -10,10 +10,12 @@ const SOUTH_POLE_KM = 2.835;
 /** Ground that is never darker than this is ice. */
 const ICE_ALBEDO = 0.5;
 /** Ice that spreads under its own weight rises with the root of the distance from its edge. */
-const ICE_KM_PER_ROOT_KM = 0.16;
+const ICE_KM_PER_ROOT_KM = 0.155;
 
 const nearGreenland = ({ lat, lon }: Coordinates): boolean => lat > 58 && lat < 85 && lon > -75 && lon < -10;
-const isIce = ({ months }: MonthlyCell): boolean => Math.min(...months) > ICE_ALBEDO;
+/** Further north and east, the ice is afloat. */
+const isIce = ({ lat, lon, months }: MonthlyCell): boolean =>
+  lat < 81 && lon < -22 && Math.min(...months) > ICE_ALBEDO;
 
 export function withIceSheets(heightsKm: number[][], albedo: MonthlyCell[]): number[][] {
   const iceFree = albedo.filter((cell) => nearGreenland(cell) && !isIce(cell));
