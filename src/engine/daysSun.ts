@@ -1,8 +1,8 @@
-import type { Instant, Session, SkinType, Span } from '../types';
+import type { Instant, LocalDate, Session, SkinType, Span } from '../types';
 import type { Curve } from './curve';
 import { BURN_DOSE_J, type Estimate, estimate, limitFor } from './dose';
 import type { SessionChoice } from './session';
-import { dayAround } from './zonedTime';
+import { dayAround, localDate } from './zonedTime';
 
 /** The dose of every session, at any place, within a day. One that crossed midnight counts on each side. */
 export function doseOn(day: Span, sessions: readonly Session[]): number {
@@ -11,6 +11,31 @@ export function doseOn(day: Span, sessions: readonly Session[]): number {
     const lastOfFirstDay = Math.min(countedTo, dayAround(startedAt, timezone).to - 1);
     return sum + (within(lastOfFirstDay) ? doseJ - nextDayJ : 0) + (within(countedTo) ? nextDayJ : 0);
   }, 0);
+}
+
+/** The day that a session is filed under: the one on which it took most of its dose. */
+export function dateOf({ startedAt, countedTo, timezone, doseJ, nextDayJ }: Session): LocalDate {
+  return localDate(nextDayJ > doseJ / 2 ? countedTo : startedAt, timezone);
+}
+
+export interface SessionDay {
+  date: LocalDate;
+  sessions: Session[];
+  /** The day's total, as a share of the burn dose. */
+  share: number;
+}
+
+/** Groups sessions by day, keeping their order. */
+export function byDay(sessions: readonly Session[]): SessionDay[] {
+  const days = new Map<LocalDate, SessionDay>();
+  for (const session of sessions) {
+    const date = dateOf(session);
+    const day = days.get(date) ?? { date, sessions: [], share: 0 };
+    day.sessions.push(session);
+    day.share += shareOfBurn(session.doseJ, session.skinType);
+    days.set(date, day);
+  }
+  return [...days.values()];
 }
 
 export function shareOfBurn(doseJ: number, skinType: SkinType): number {

@@ -1,5 +1,5 @@
 // Figures as people read them, the same on screens and in notifications.
-import type { ClockFace, Instant, LocalDate, PlaceMatch, SessionMode, Span, Spf } from '../types';
+import type { ClockFace, Instant, LocalDate, PlaceMatch, Session, SessionMode, Span, Spf } from '../types';
 import { type Estimate, SHOWN_MINUTES_CAP } from './dose';
 import type { UvDay } from './uvDay';
 import { levelOf, PROTECT_FROM, shownUv } from './uvLevel';
@@ -81,4 +81,10 @@ export function peakSentence({ peak, peakAt }: UvDay, place: PlaceMatch, phone: 
   if (peakAt === null) return `Peak UV ${uvWithLevel(peak)}.`;
   const time = [formatHour(peakAt, { ...phone, timezone: place.timezone }), zoneNote(place, phone, peakAt)];
   return `Peak UV ${uvWithLevel(peak)}, at ${time.filter(Boolean).join(' ')}.`;
+}
+
+/** "21 min left", "Paused · 21 min left" or "No burn expected today". */
+export function timeLeft({ state, countedTo }: Session, outlook: Estimate): string {
+  const left = timeToLimit(outlook, countedTo) + (outlook.burnsToday ? ' left' : '');
+  return state === 'paused' ? `Paused · ${left}` : left;
 }

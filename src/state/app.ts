@@ -2,9 +2,11 @@ import { QueryClient } from '@tanstack/react-query';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NO_FACTS } from '../engine/facts';
-import type { Services } from '../services/contracts';
+import type { PurchaseOutcome, Services } from '../services/contracts';
 import type { Database } from '../services/storage/database';
 import type { ClockFace, Facts, Instant, Permission } from '../types';
+
+export type BuyResult = PurchaseOutcome | 'unconfirmed' | 'failed';
 
 export interface Toast {
   text: string;
@@ -44,7 +46,7 @@ export interface App {
   disk: { db: Database; saved: Facts } | null;
   /** For each slow service, the numbers of the latest question and of the latest one answered. */
   questions: Record<'location' | 'store', { asked: number; answered: number }>;
-  buying: boolean;
+  purchase: Promise<BuyResult> | null;
 }
 
 export function createApp(services: Services): App {
@@ -76,7 +78,7 @@ export function createApp(services: Services): App {
     lanes: { storage: pLimit(1), reminders: pLimit(1), surfaces: pLimit(1) },
     disk: null,
     questions: { location: { asked: 0, answered: 0 }, store: { asked: 0, answered: 0 } },
-    buying: false,
+    purchase: null,
   };
 }
 
@@ -86,6 +88,10 @@ export function factsOf(app: App): Facts {
 
 export function showToast(app: App, toast: Toast | null): void {
   app.store.setState({ toast });
+}
+
+export function feelTap(app: App): void {
+  app.services.device.haptic('tap');
 }
 
 /** Starts a question. Call the result with its answer in hand: false means that a later one was answered first. */

@@ -36,6 +36,7 @@ export async function wake(app: App): Promise<void> {
 export async function refreshInBackground(app: App): Promise<void> {
   await open(app);
   await update(app);
-  await refreshPlacesInUse(app);
+  // Asking the store also acknowledges a Play purchase that went through while the app was closed.
+  await Promise.all([refreshPlacesInUse(app), checkEntitlement(app)]);
   await settled(app);
 }

@@ -24,6 +24,7 @@ export async function locate(app: App, { prompt = false } = {}): Promise<void> {
   const { store, services } = app;
   // Before onboarding has asked, a permission left over from earlier use is not acted on.
   if (!prompt && !factsOf(app).profile && store.getState().location === null) return;
+  if (prompt) store.setState({ fix: 'seeking' });
   try {
     const location = await (prompt ? services.locator.requestPermission() : services.locator.permission());
     const wanted = ask(app, 'location');

@@ -31,3 +31,8 @@ export async function answerNotification(app: App, { id, action }: ReminderRespo
 export function clearWantedScreen(app: App): void {
   app.store.setState({ wanted: null });
 }
+
+/** For when the user first starts something that needs notifications. */
+export async function askToNotify(app: App): Promise<void> {
+  if (app.store.getState().notifications === 'unasked') await turnOnNotifications(app);
+}

@@ -25,7 +25,7 @@ export async function alignReminders(
     const [notifications, pending] = await Promise.all([notifier.permission(), notifier.pending()]);
     // Read after `pending`, or one delivered in between would look both due and missing.
     const situation = situationNow();
-    const due = notifications === 'granted' ? dueReminders(situation) : [];
+    const due = dueReminders(situation, notifications);
 
     const scheduled: Reminder[] = [];
     for (const reminder of due) {

@@ -1,10 +1,8 @@
 import { isPro } from '../engine/facts';
-import type { PurchaseOutcome } from '../services/contracts';
 import type { StoreEntitlement } from '../types';
-import { type App, ask, factsOf, showToast } from './app';
+import { type App, ask, type BuyResult, factsOf, showToast } from './app';
 import { update } from './update';
 
-export type BuyResult = PurchaseOutcome | 'unconfirmed' | 'failed';
 export type RestoreResult = 'restored' | 'nothing' | 'unreachable';
 
 /** Stores the answer to a question to the store. Rejects, and changes nothing, if there is no answer. */
@@ -22,17 +20,14 @@ export function checkEntitlement(app: App): Promise<boolean> {
   return adopt(app, () => app.services.billing.getEntitlement()).catch(() => isPro(factsOf(app)));
 }
 
-export async function buy(app: App, productId: string): Promise<BuyResult> {
-  if (app.buying) return 'cancelled';
-  app.buying = true;
-  try {
-    const outcome = await app.services.billing.buy(productId);
-    return outcome === 'purchased' && !(await checkEntitlement(app)) ? 'unconfirmed' : outcome;
-  } catch {
-    return 'failed';
-  } finally {
-    app.buying = false;
-  }
+async function purchase(app: App, productId: string): Promise<BuyResult> {
+  const outcome = await app.services.billing.buy(productId).catch(() => 'failed' as const);
+  return outcome === 'purchased' && !(await checkEntitlement(app)) ? 'unconfirmed' : outcome;
+}
+
+/** A second tap joins the purchase that is under way. */
+export function buy(app: App, productId: string): Promise<BuyResult> {
+  return (app.purchase ??= purchase(app, productId).finally(() => (app.purchase = null)));
 }
 
 export function restore(app: App): Promise<RestoreResult> {
@@ -43,11 +38,9 @@ export function restore(app: App): Promise<RestoreResult> {
 }
 
 export function manageSubscription(app: App): Promise<void> {
-  return app.services.billing
-    .manage()
-    .catch(() =>
-      showToast(app, {
-        text: 'The store’s subscription page could not be opened. Try again with a connection.',
-      }),
-    );
+  return app.services.billing.manage().catch(() =>
+    showToast(app, {
+      text: 'The store’s subscription page could not be opened. Try again with a connection.',
+    }),
+  );
 }

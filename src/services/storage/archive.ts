@@ -1,5 +1,6 @@
 // The rows that grow with use, and so are never all in memory: UV history, past sessions, reapplications.
-import { desc, eq, inArray } from 'drizzle-orm/sql';
+import { and, between, desc, eq, inArray } from 'drizzle-orm/sql';
+import { DAY } from '../../engine/zonedTime';
 import type { DailyPeak, Reapplication, Session, UvHistory } from '../../types';
 import type { Database } from './database';
 import type { Write } from './factsStorage';
@@ -7,6 +8,8 @@ import { reapplications, sessions, uvHistory } from './schema';
 
 /** Keeps a statement well within SQLite's limit on parameters. */
 const ROWS_PER_INSERT = 500;
+
+const isFinished = inArray(sessions.state, ['completed', 'ended']);
 
 export function dailyPeaks(db: Database, placeId: string): Promise<DailyPeak[]> {
   const { date, uvMax } = uvHistory;
@@ -18,15 +21,23 @@ export function finishedSessions(db: Database, offset: number, count: number): P
   return db
     .select()
     .from(sessions)
-    .where(inArray(sessions.state, ['completed', 'ended']))
+    .where(isFinished)
     .orderBy(desc(sessions.startedAt))
     .limit(count)
     .offset(offset);
 }
 
-export async function sessionWithId(db: Database, id: string): Promise<Session | null> {
-  const [session] = await db.select().from(sessions).where(eq(sessions.id, id));
-  return session ?? null;
+export async function sessionInContext(
+  db: Database,
+  id: string,
+): Promise<{ session: Session; around: Session[] } | null> {
+  const [session] = await db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.id, id), isFinished));
+  if (!session) return null;
+  const nearby = between(sessions.startedAt, session.startedAt - 2 * DAY, session.startedAt + 2 * DAY);
+  return { session, around: await db.select().from(sessions).where(nearby) };
 }
 
 export function upsertHistory({ id, ...set }: UvHistory): Write {
