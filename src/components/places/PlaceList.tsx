@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+import { currentPlace, savedPlaces } from '../../engine/places';
+import { useApp, useAppState, useFacts } from '../../state/hooks/useApp';
+import { turnOnLocation } from '../../state/location';
+import type { Place } from '../../types';
+import { Part, PlainRow, PressRow, RowPanel } from '../ui';
+import { EditPlaceSheet } from './EditPlaceSheet';
+import { LocationNotice } from './LocationNotice';
+import { PlaceRow } from './PlaceRow';
+
+const FIX_NOTES = {
+  idle: 'It is approximate, and stays on this phone.',
+  seeking: 'Finding where you are…',
+  failed: 'Your location could not be found. Tap to try again.',
+};
+
+export function PlaceList({ onSelect }: { onSelect: (place: Place) => void }): ReactNode {
+  const app = useApp();
+  const current = useFacts(currentPlace);
+  const saved = useFacts(savedPlaces);
+  const { fix, off } = useAppState((state) => ({ fix: state.fix, off: state.facts.locationOff }));
+  const [editing, setEditing] = useState<Place | null>(null);
+  const row = (place: Place): ReactNode => (
+    <PlaceRow
+      key={place.id}
+      place={place}
+      onSelect={() => onSelect(place)}
+      onEdit={() => setEditing(place)}
+    />
+  );
+  return (
+    <>
+      {off ? (
+        <LocationNotice />
+      ) : (
+        <Part title="Current location" note={current && 'UV now'}>
+          <RowPanel>
+            {current ? (
+              row(current)
+            ) : (
+              <PressRow
+                icon="navigate-outline"
+                title="Use my location"
+                detail={FIX_NOTES[fix]}
+                onPress={() => void turnOnLocation(app)}
+              />
+            )}
+          </RowPanel>
+        </Part>
+      )}
+      <Part title="Saved places" note={saved.length > 0 ? 'UV now' : null}>
+        <RowPanel>
+          {saved.length > 0 ? (
+            saved.map(row).reverse()
+          ) : (
+            <PlainRow
+              icon="bookmark-outline"
+              title="None yet"
+              detail="Search above for home, or your next trip."
+            />
+          )}
+        </RowPanel>
+      </Part>
+      {editing && <EditPlaceSheet place={editing} onClose={() => setEditing(null)} />}
+    </>
+  );
+}
