@@ -1,0 +1,4 @@
+import { mount } from './src/mount';
+import { phoneServices } from './src/services/phone';
+
+mount(phoneServices());
