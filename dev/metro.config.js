@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { join } = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [join(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
