@@ -3,7 +3,16 @@ import type { ClockFace, Instant, LocalDate, PlaceMatch, Session, SessionMode, S
 import { type Estimate, SHOWN_MINUTES_CAP } from './dose';
 import type { UvDay } from './uvDay';
 import { levelOf, PROTECT_FROM, shownUv } from './uvLevel';
-import { formatDate, formatHour, HOUR, MINUTE, sameClocks, SECOND, shiftDate } from './zonedTime';
+import {
+  type DateStyle,
+  formatDate,
+  formatHour,
+  HOUR,
+  MINUTE,
+  sameClocks,
+  SECOND,
+  shiftDate,
+} from './zonedTime';
 
 export const NO_BURN = 'No burn expected today';
 export const MODE_NAMES: Record<SessionMode, string> = { burn: 'Burn limit', tan: 'Tan' };
@@ -57,10 +66,10 @@ export function protectionHours({ protect, peak }: UvDay, face: ClockFace): stri
   return shownUv(peak) >= PROTECT_FROM ? 'Protect around midday' : 'No protection needed';
 }
 
-export function dayName(date: LocalDate, today: LocalDate, pattern: string): string {
+export function dayName(date: LocalDate, today: LocalDate, style: DateStyle): string {
   if (date === today) return 'Today';
   if (date === shiftDate(today, 1)) return 'Tomorrow';
-  return date === shiftDate(today, -1) ? 'Yesterday' : formatDate(date, pattern);
+  return date === shiftDate(today, -1) ? 'Yesterday' : formatDate(date, style);
 }
 
 export function regionAndCountry({ region, country }: PlaceMatch): string {

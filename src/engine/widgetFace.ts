@@ -47,7 +47,7 @@ export function standingFace(source: WidgetSource | null, now: Instant): HomeFac
   const { uv, level, levelName } = coming
     .filter((face) => face.kind === 'reading')
     .reduce((highest, face) => (face.uv > highest.uv ? face : highest), current);
-  const weekday = formatDate(localDate(until, source.timezone), 'EEE');
+  const weekday = formatDate(localDate(until, source.timezone), 'shortWeekday');
   return { ...current, uv, level, levelName, until: `Max to ${weekday} ${formatHour(until, source)}` };
 }
 

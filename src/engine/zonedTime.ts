@@ -1,7 +1,4 @@
 // Offsets come from bundled IANA rules and never from Intl, whose time zones are faulty on Hermes.
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import type { ClockFace, Instant, LocalDate, LocalTime, Span } from '../types';
 
@@ -10,7 +7,7 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const { tz } = moment;
+const { tz, utc } = moment;
 
 export function isKnownZone(timezone: string): boolean {
   return tz.zone(timezone) !== null;
@@ -22,23 +19,23 @@ function rulesOf(timezone: string): moment.MomentZone {
   return rules;
 }
 
-/** A date whose UTC fields read what the zone's clocks do. */
-function wallClock(at: Instant, timezone: string): Date {
-  return new UTCDateMini(at - rulesOf(timezone).utcOffset(at) * MINUTE);
+/** The instant at which UTC reads what the zone's clocks do at `at`. */
+function wallClock(at: Instant, timezone: string): Instant {
+  return at - rulesOf(timezone).utcOffset(at) * MINUTE;
 }
 
 export function sameClocks(at: Instant, timezone: string, other: string): boolean {
   return rulesOf(timezone).utcOffset(at) === rulesOf(other).utcOffset(at);
 }
 
-const dateOf = (wall: Date): LocalDate => wall.toISOString().slice(0, 10);
+const dateOf = (wall: Instant): LocalDate => new Date(wall).toISOString().slice(0, 10);
 
 export function localDate(at: Instant, timezone: string): LocalDate {
   return dateOf(wallClock(at, timezone));
 }
 
 export function shiftDate(date: LocalDate, days: number): LocalDate {
-  return dateOf(addDays(new UTCDateMini(date), days));
+  return dateOf(Date.parse(date) + days * DAY);
 }
 
 /** When the zone's clocks show this date and time. A time that a clock change skips moves forward. */
@@ -58,7 +55,7 @@ export function dayAround(at: Instant, timezone: string): Span {
 
 /** "13:05" or "1:05 PM". */
 export function formatTime(at: Instant, { timezone, uses24h }: ClockFace): string {
-  return format(wallClock(at, timezone), uses24h ? 'HH:mm' : 'h:mm a');
+  return utc(wallClock(at, timezone)).format(uses24h ? 'HH:mm' : 'h:mm A');
 }
 
 /** Like `formatTime`, but a whole hour on a 12-hour dial is just "1 PM". */
@@ -66,7 +63,19 @@ export function formatHour(at: Instant, face: ClockFace): string {
   return formatTime(at, face).replace(':00 ', ' ');
 }
 
-/** Writes a date by a date-fns pattern. */
-export function formatDate(date: LocalDate, pattern: string): string {
-  return format(new UTCDateMini(date), pattern);
+const DATE_STYLES = {
+  weekday: 'dddd',
+  shortWeekday: 'ddd',
+  month: 'MMMM',
+  monthAndYear: 'MMM YYYY',
+  dayAndMonth: 'D MMM',
+  date: 'D MMM YYYY',
+  day: 'ddd D MMM',
+  longDay: 'dddd D MMMM',
+  dayAndYear: 'ddd D MMM YYYY',
+};
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export function formatDate(date: LocalDate, style: DateStyle): string {
+  return utc(Date.parse(date)).format(DATE_STYLES[style]);
 }

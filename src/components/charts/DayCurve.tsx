@@ -20,7 +20,7 @@ export function DayCurve({ forecast, day, timezone, detail }: Props): ReactNode 
   return (
     <UvChart
       key={day.date}
-      title={`Hourly UV on ${formatDate(day.date, 'EEEE')}`}
+      title={`Hourly UV on ${formatDate(day.date, 'weekday')}`}
       series={series}
       detail={detail}
     />

@@ -1,6 +1,14 @@
 import { uvAt } from '../../engine/curve';
 import { hoursOf, next24Hours, type UvDay } from '../../engine/uvDay';
-import { DAY, formatDate, formatHour, HOUR, instantOf, localDate } from '../../engine/zonedTime';
+import {
+  type DateStyle,
+  DAY,
+  formatDate,
+  formatHour,
+  HOUR,
+  instantOf,
+  localDate,
+} from '../../engine/zonedTime';
 import type { ClockFace, DailyPeak, Forecast, Instant, UvPoint } from '../../types';
 import type { ChartPoint, Series } from './geometry';
 
@@ -37,22 +45,21 @@ export function nextHoursSeries(forecast: Forecast, face: ClockFace, now: Instan
 }
 
 export function yearSeries(peaks: readonly number[]): Series {
-  const month = (index: number, pattern: string): string =>
-    formatDate(localDate(Date.UTC(2000, index), 'UTC'), pattern);
+  const month = (index: number): string => formatDate(localDate(Date.UTC(2000, index), 'UTC'), 'month');
   return {
     kind: 'bars',
     points: peaks.map((uv, x) => ({ x, uv })),
-    nameOf: (x) => month(x, 'MMMM'),
+    nameOf: month,
     domain: [-0.5, peaks.length - 0.5],
     step: 1,
-    ticks: peaks.map((_, x) => ({ x, label: month(x, 'MMMMM') })),
+    ticks: peaks.map((_, x) => ({ x, label: month(x).charAt(0) })),
   };
 }
 
 /** A few weeks are drawn as bars, and anything longer as a line. */
 export function peaksSeries(peaks: readonly DailyPeak[]): Series {
   const points = peaks.map(({ date, uvMax }) => ({ x: Date.parse(date) / DAY, uv: uvMax }));
-  const write = (x: number, pattern: string): string => formatDate(localDate(x * DAY, 'UTC'), pattern);
+  const write = (x: number, style: DateStyle): string => formatDate(localDate(x * DAY, 'UTC'), style);
   const last = points.at(-1)?.x ?? 0;
   const first = Math.min(points[0]?.x ?? 0, last - LEAST_DAYS + 1);
   const days = last - first;
@@ -60,9 +67,9 @@ export function peaksSeries(peaks: readonly DailyPeak[]): Series {
   return {
     kind: days < MOST_DAYS_AS_BARS ? 'bars' : 'line',
     points,
-    nameOf: (x) => write(x, 'd MMM yyyy'),
+    nameOf: (x) => write(x, 'date'),
     domain: [first - 0.5, last + 0.5],
     step: 1,
-    ticks: ticks.map((x) => ({ x, label: write(x, days > 180 ? 'MMM yyyy' : 'd MMM') })),
+    ticks: ticks.map((x) => ({ x, label: write(x, days > 180 ? 'monthAndYear' : 'dayAndMonth') })),
   };
 }

@@ -21,7 +21,7 @@ export function DayRow({ place, forecast, day, today, detail }: Props): ReactNod
   return (
     <>
       <PressRow
-        title={dayName(day.date, today, 'EEE d MMM')}
+        title={dayName(day.date, today, 'day')}
         tag={<LevelTag uv={day.peak} />}
         detail={
           protectionHours(day, face) +

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo } from 'react';
-import { formatDate } from '../../engine/zonedTime';
 import { useMonthlyPeaks } from '../../state/hooks/useForecast';
 import type { LocalDate, Place } from '../../types';
 import { yearSeries } from '../charts/series';
@@ -13,7 +12,7 @@ export function YearChart({ place, today }: { place: Place; today: LocalDate }):
   if (!series) return <Waiting label="Working out the year" height={237} />;
   return (
     <Panel>
-      <UvChart title="Typical peak UV by month" series={series} restAt={Number(formatDate(today, 'M')) - 1} />
+      <UvChart title="Typical peak UV by month" series={series} restAt={new Date(today).getUTCMonth()} />
     </Panel>
   );
 }

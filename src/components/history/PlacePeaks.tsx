@@ -56,13 +56,13 @@ function Peaks({ all }: { all: DailyPeak[] }): ReactNode {
         <PlainRow
           icon="trending-up-outline"
           title="Highest peak"
-          detail={formatDate(highest.date, 'd MMMM yyyy')}
+          detail={formatDate(highest.date, 'date')}
           tag={<LevelTag uv={highest.uvMax} />}
         />
         <PlainRow
           icon="calendar-outline"
           title={peaks.length === 1 ? '1 day checked' : `${peaks.length} days checked`}
-          detail={`Since ${formatDate((peaks[0] ?? highest).date, 'd MMMM yyyy')}`}
+          detail={`Since ${formatDate((peaks[0] ?? highest).date, 'date')}`}
         />
       </RowPanel>
     </>

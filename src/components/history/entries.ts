@@ -18,7 +18,7 @@ export function dayGroups(sessions: Session[], more: boolean, now: Instant): Gro
     .slice(0, more ? -1 : undefined)
     .map(({ date, share, sessions: ofDay }) => ({
       key: date,
-      title: dayName(date, localDate(now, ofDay[0]?.timezone ?? 'UTC'), 'EEE d MMM yyyy'),
+      title: dayName(date, localDate(now, ofDay[0]?.timezone ?? 'UTC'), 'dayAndYear'),
       note: `${percent(share)} of your burn dose`,
       data: ofDay.map((session) => ({ key: session.id, session })),
     }));

@@ -121,7 +121,7 @@ function Report({
         <PlainRow
           icon="location-outline"
           title={session.placeName}
-          detail={`${formatDate(date, 'EEE d MMM yyyy')} · ${timeRange({ from: session.startedAt, to: session.countedTo }, face)}`}
+          detail={`${formatDate(date, 'dayAndYear')} · ${timeRange({ from: session.startedAt, to: session.countedTo }, face)}`}
         />
         <PlainRow
           icon="shield-outline"

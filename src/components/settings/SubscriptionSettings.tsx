@@ -19,7 +19,7 @@ export function SubscriptionSettings(): ReactNode {
   function status(): string {
     if (expiresAt === null || pro !== expiresAt > now)
       return pro ? 'Thank you for subscribing' : 'Today’s UV and the Lock Screen widget';
-    const date = formatDate(localDate(expiresAt, timezone), 'd MMMM yyyy');
+    const date = formatDate(localDate(expiresAt, timezone), 'date');
     return pro ? `Paid until ${date}` : `Pro expired on ${date}. Your data is kept.`;
   }
 

@@ -36,9 +36,7 @@ export function PlaceHeader({ place, onRefresh }: { place: Place; onRefresh: () 
         <IconAction onHero label="Refresh" icon="refresh" onPress={onRefresh} />
       </Across>
       <Words as="note" tone="onHeroSoft" numberOfLines={2}>
-        {note
-          ? `${formatDate(date, 'EEE d MMM')} · ${formatTime(now, face)} ${note}`
-          : formatDate(date, 'EEEE d MMMM')}
+        {note ? `${formatDate(date, 'day')} · ${formatTime(now, face)} ${note}` : formatDate(date, 'longDay')}
       </Words>
     </View>
   );
