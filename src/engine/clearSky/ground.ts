@@ -10,6 +10,8 @@ export interface TerrainCell {
 export interface Ground {
   /** Where a person at the spot is taken to stand. */
   heightKm: number;
+  /** How far that is above the region's mean; negative in a valley. */
+  prominenceKm: number;
   /** The land around, whose snow brightens the sky over the spot. */
   surroundings: { heightKm: number; weight: number }[];
 }
@@ -18,8 +20,9 @@ export interface Ground {
 export const TERRAIN_REACH = 2;
 
 /** A lift climbs out of a valley within a few kilometres, so a low town soon stops counting. */
-const LOW_TOWN_KM = [1.5, 4] as const;
+const LOW_TOWN_KM = [1.5, 6] as const;
 const HIGH_TOWN_KM = [8, 25] as const;
+const HIGHEST_HIDDEN_SUMMIT_KM = 1.2;
 
 function within(cells: readonly TerrainCell[], reach: number): Ground['surroundings'] {
   return cells
@@ -39,11 +42,11 @@ export function groundFrom(
   const region = within(cells, TERRAIN_REACH);
   const regionKm = weightedMean(region, (cell) => cell.heightKm);
   const reliefKm = Math.sqrt(weightedMean(region, (cell) => (cell.heightKm - regionKm) ** 2));
-  // A cell's mean hides its summits, so rugged land is read high. The cap keeps a shore below them low.
-  const openKm = meanKm + Math.min(reliefKm, meanKm);
-  if (town.elevationM === null) return { heightKm: openKm, surroundings };
+  // A cell's mean hides its summits, so rugged land is read high. A shore below them stays low.
+  const openKm = meanKm + Math.min(2 * reliefKm, 2 * meanKm, HIGHEST_HIDDEN_SUMMIT_KM);
 
-  const townKm = town.elevationM / 1000;
+  const townKm = town.elevationM === null ? meanKm : town.elevationM / 1000;
   const [near, far] = townKm < openKm ? LOW_TOWN_KM : HIGH_TOWN_KM;
-  return { heightKm: mix(townKm, openKm, ramp(town.distanceKm, near, far)), surroundings };
+  const heightKm = mix(townKm, openKm, ramp(town.distanceKm, near, far));
+  return { heightKm, prominenceKm: heightKm - regionKm, surroundings };
 }

@@ -1,6 +1,6 @@
 import climate from '../../data/climate.json';
 import type { Coordinates, Instant } from '../../types';
-import { mix } from './blend';
+import { mix, ramp } from './blend';
 import type { Ground } from './ground';
 import { HAZE_ALBEDO, hazeAbove } from './haze';
 import type { Sky } from './radiation';
@@ -13,6 +13,8 @@ const BARE_ALBEDO = 0.05;
 const SNOW_ALBEDO = 0.65;
 /** Unbroken snow on an ice sheet, sea ice or tundra. */
 const SNOWFIELD_ALBEDO = 0.96;
+/** Ground that is white on this share of days is taken to be white today. */
+const USUALLY_WHITE = 0.75;
 
 /** The typical cloudless sky over a place, at any time of year. */
 export function skyOver(where: Coordinates, ground: Ground): (at: Instant) => Sky {
@@ -31,7 +33,7 @@ export function skyOver(where: Coordinates, ground: Ground): (at: Instant) => Sk
       heightKm: ground.heightKm,
       haze: hazeAbove(where.lat, ground.heightKm, smog(season)),
       hazeAlbedo: HAZE_ALBEDO,
-      groundAlbedo: mix(BARE_ALBEDO, snowAlbedo, snowCover(season)),
+      groundAlbedo: mix(BARE_ALBEDO, snowAlbedo, ramp(snowCover(season), 0, USUALLY_WHITE)),
       sunDistanceAu: sunDistanceAu(season),
     };
   };
