@@ -1,38 +1,20 @@
-// Chooses the keys that find each place. All of GeoNames' other names would not fit the size limit.
-import { keyOf, wordsOf } from '../../src/engine/placeNames/fold';
-import { type NameKind, scoresOf } from '../../src/engine/placeNames/ranking';
-import { laterKeysOf, shortFormsOf, spellingsOf } from '../../src/engine/placeNames/spellings';
-import { mainLocaleOf, type Region } from './regions';
+// Chooses the keys that find each place.
+import { wordsOf } from '../../src/engine/placeNames/fold';
+import { type NameKind, computeNameScores } from '../../src/engine/placeNames/scores';
+import { initialsOf, laterKeysOf, shortFormsOf, spellingsOf } from '../../src/engine/placeNames/spellings';
+import { MIN_PROMINENCE_ALL_SCRIPTS, getAlternateKeys, getScriptPattern } from './alternateNames';
+import type { Region } from './regions';
 import type { Entry } from './sources';
 
 export type NameRow = [key: string, place: number, whole: number, partial: number];
 
-/** Every place keeps its names in its country's own script, if that is not Latin. From this prominence: in Latin too. */
-const KNOWN_AT_HOME = 43;
-/** And from this prominence: in every script. */
-const KNOWN_ABROAD = 58;
-const TOWNS_FOR_A_REGION = 3;
-
-const CODE = /^[A-Z]{2,4}$/;
-const LATIN = /[a-z]/i;
-/** GeoNames' machine transliterations, such as "mwnykh", are the Latin names without a capital. */
-const TRANSLITERATION = /^[^A-Z\u0080-\uffff]+$/;
-const UNICODE_SCRIPTS: Record<string, string[]> = {
-  Hans: ['Hani'],
-  Hant: ['Hani'],
-  Jpan: ['Hani', 'Hira', 'Kana'],
-  Kore: ['Hang'],
-};
-
-function scriptOf(country: string): RegExp {
-  const { script = 'Latn' } = mainLocaleOf(country);
-  return new RegExp((UNICODE_SCRIPTS[script] ?? [script]).map((name) => `\\p{sc=${name}}`).join('|'), 'u');
-}
+const TOWNS_FOR = { country: 5, region: 2, county: 2 };
+const COGNATE_LETTERS = 3;
 
 /** Each key of a place, as the best kind of name that gives it. */
 function keysOf(
-  { name, otherNames, prominence }: Entry,
-  localScript: RegExp,
+  { geoname, name, country, prominence }: Entry,
+  others: string[],
   leads: Region[],
 ): Map<string, NameKind> {
   const kinds = new Map<string, NameKind>();
@@ -40,23 +22,20 @@ function keysOf(
     for (const key of keys) if (key && !kinds.has(key)) kinds.set(key, kind);
   };
   const words = wordsOf(name);
-  const initials = words.map((word) => word[0]).join('');
-  const isKnownAbroad = prominence >= KNOWN_ABROAD;
-  const others = otherNames
-    .filter((other) => !TRANSLITERATION.test(other) && (isKnownAbroad || !CODE.test(other)))
-    .filter(
-      (other) => isKnownAbroad || (LATIN.test(other) ? prominence >= KNOWN_AT_HOME : localScript.test(other)),
-    )
-    .map(keyOf);
+  const initials = initialsOf(words);
+  const own = words.join('');
+  const startsAlike = (key: string): boolean => key.startsWith(own.slice(0, COGNATE_LETTERS));
 
-  add('own', [words.join('')]);
+  add(geoname ? 'own' : 'island', [own]);
   add('respelled', spellingsOf(name));
   add('short', shortFormsOf(name).flatMap(spellingsOf));
-  if (isKnownAbroad && others.includes(initials)) add('initials', [initials]);
+  if (others.includes(initials)) add('initials', [initials]);
+  if (prominence >= MIN_PROMINENCE_ALL_SCRIPTS) add('cognate', others.filter(startsAlike));
   add('other', others);
   for (const { level, names } of leads) {
-    const keys = names.filter((regionName) => !/^[A-Z]{2}$/.test(regionName)).flatMap(spellingsOf);
-    add(level === 'country' ? 'country' : 'region', keys);
+    // A code only means a place after a name.
+    if (level === 'country') add('country', names.filter((text) => text !== country).flatMap(spellingsOf));
+    else add('region', names.filter((text) => !/^[A-Z]{2}$/.test(text)).flatMap(spellingsOf));
   }
   add('laterWord', laterKeysOf(name));
   return kinds;
@@ -70,7 +49,7 @@ function regionsLedBy(places: Entry[], regions: Region[]): Map<Entry, Region[]> 
       .slice(region.first, region.last + 1)
       .filter(({ geoname, radiusKm }) => geoname && radiusKm > 0)
       .sort((a, b) => b.prominence - a.prominence)
-      .slice(0, TOWNS_FOR_A_REGION);
+      .slice(0, TOWNS_FOR[region.level]);
     for (const town of leaders) led.set(town, [...(led.get(town) ?? []), region]);
   }
   return led;
@@ -80,10 +59,10 @@ export function nameRows(places: Entry[], regions: Region[]): NameRow[] {
   const led = regionsLedBy(places, regions);
   const rows: NameRow[] = [];
   for (const { first, last, sample } of regions.filter(({ level }) => level === 'country')) {
-    const script = scriptOf(sample.country);
+    const script = getScriptPattern(sample.country);
     places.slice(first, last + 1).forEach((place, index) => {
-      for (const [key, kind] of keysOf(place, script, led.get(place) ?? [])) {
-        const { whole, partial } = scoresOf(key, kind, place.prominence);
+      for (const [key, kind] of keysOf(place, getAlternateKeys(place, script), led.get(place) ?? [])) {
+        const { whole, partial } = computeNameScores(key, kind, place.prominence);
         rows.push([key, first + index, whole, partial]);
       }
     });

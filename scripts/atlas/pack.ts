@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { openSqlJs } from '../../dev/standins/sqlJs';
+import { COUNTRY_CODE_PENALTY } from '../../src/engine/placeNames/scores';
 import { laterKeysOf, spellingsOf } from '../../src/engine/placeNames/spellings';
 import type { SqlConnection, SqlValue } from '../../src/services/contracts';
 import { RADIUS_STEPS_PER_KM, STEPS_PER_DEGREE } from '../../src/services/places/atlasFormat';
@@ -12,6 +13,7 @@ import { readTowns, withIslands } from './sources';
 
 const ROWS_PER_INSERT = 20_000;
 
+/** Repeats are dropped: a region and its only county can share a name. */
 async function insert(db: SqlConnection, table: string, rows: SqlValue[][]): Promise<void> {
   const columns = rows[0]?.map((_, index) => `value ->> ${index}`).join();
   for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
@@ -40,9 +42,14 @@ function placeTables(): Record<string, SqlValue[][]> {
       sample.timezone,
     ]),
     names: nameRows(places, regions),
-    regions: regions.flatMap(({ names, first, last }) => {
+    regions: regions.flatMap(({ names, first, last, level }) => {
       const keys = new Set([...names.flatMap(spellingsOf), ...names.slice(0, 1).flatMap(laterKeysOf)]);
-      return [...keys].map((key) => [key, first, last]);
+      return [...keys].map((key) => [
+        key,
+        first,
+        last,
+        level === 'country' && /^[a-z]{2}$/.test(key) ? COUNTRY_CODE_PENALTY : 0,
+      ]);
     }),
     clusters: clusters.map(({ centre, radiusKm, first, size }) => [...centre, radiusKm, first, size]),
   };

@@ -1,8 +1,8 @@
 // Countries, regions and counties: what each is called, and which places it holds.
 import { readFileSync } from 'node:fs';
 import { type Run, runsOf } from './layout';
-import { ALIASES_FILE, COUNTIES_FILE, REGIONS_FILE } from './paths';
-import { type Entry, readTable } from './sources';
+import { COUNTIES_FILE, REGIONS_FILE } from './paths';
+import { aliasesOf, type Entry } from './sources';
 
 export interface Region extends Run {
   level: 'country' | 'region' | 'county';
@@ -27,7 +27,6 @@ const divisionNames = new Map(
     .flatMap((file) => JSON.parse(readFileSync(file, 'utf8')) as { code: string; name: string }[])
     .map(({ code, name }) => [code, name]),
 );
-const aliases = new Map(readTable(ALIASES_FILE).map(([code, ...names]) => [code, names]));
 
 const namerIn = (language: string): Intl.DisplayNames =>
   new Intl.DisplayNames([language, 'en'], { type: 'region' });
@@ -55,7 +54,7 @@ export function regionsOf(places: Entry[]): Region[] {
     runsOf(places, (place) => place[level]).map((run) => {
       const code = run.sample[level];
       const names = level === 'country' ? namesOfCountry(code) : namesOfDivision(code);
-      return { ...run, level, names: [...new Set([...names, ...(aliases.get(code) ?? [])])].filter(Boolean) };
+      return { ...run, level, names: [...new Set([...names, ...aliasesOf(code)])].filter(Boolean) };
     }),
   );
 }

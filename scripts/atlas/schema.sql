@@ -33,6 +33,7 @@ CREATE TABLE regions (
   key TEXT,
   first INTEGER,
   last INTEGER,
+  penalty INTEGER NOT NULL,
   PRIMARY KEY (key, first, last)
 ) WITHOUT ROWID;
 

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { distanceKm } from '../../src/engine/distance';
 import { keyOf } from '../../src/engine/placeNames/fold';
 import { radiusKmOf } from '../../src/engine/placeNames/locality';
-import { ISLAND_PROMINENCE, prominenceOf } from '../../src/engine/placeNames/ranking';
+import { ISLAND_PROMINENCE, computeProminence } from '../../src/engine/placeNames/scores';
 import type { Coordinates } from '../../src/types';
-import { ISLANDS_FILE, TOWNS_FILE } from './paths';
+import { ALIASES_FILE, ISLANDS_FILE, TOWNS_FILE } from './paths';
 
 export interface Entry extends Coordinates {
   /** GeoNames' id; null for an island. */
@@ -27,12 +27,17 @@ const SECTION_CODES = new Set(['PPLX', 'PPLH', 'PPLQ', 'PPLW']);
 const COUNTY_COUNTRIES = new Set(['GB', 'IE', 'ES', 'IT', 'FR', 'GR', 'BE']);
 
 /** These files have no quoting: a quotation mark is part of a name. */
-export function readTable(file: string): string[][] {
+function readTable(file: string): string[][] {
   return readFileSync(file, 'utf8')
     .trimEnd()
     .split('\n')
     .map((line) => line.split('\t'));
 }
+
+const aliases = new Map(readTable(ALIASES_FILE).map(([subject, ...names]) => [subject, names]));
+
+/** Everyday names that the sources lack, by country or region code, island name or GeoNames id. */
+export const aliasesOf = (subject = ''): string[] => aliases.get(subject) ?? [];
 
 function townFrom(row: string[]): Entry {
   const [id, name = '', ascii = '', others = '', lat, lon, , feature = '', country = '', , region, county] =
@@ -45,7 +50,7 @@ function townFrom(row: string[]): Entry {
   return {
     geoname: Number(id),
     name,
-    otherNames: [ascii, ...otherNames].filter((other) => other !== name),
+    otherNames: [ascii, ...otherNames, ...aliasesOf(id)].filter((other) => other !== name),
     lat: Number(lat),
     lon: Number(lon),
     country,
@@ -54,7 +59,7 @@ function townFrom(row: string[]): Entry {
     timezone,
     elevationM: height === UNKNOWN_HEIGHT ? null : height,
     radiusKm: isSection ? 0 : radiusKmOf(population),
-    prominence: prominenceOf({
+    prominence: computeProminence({
       population,
       nameCount: otherNames.length,
       isCapital: feature === 'PPLC',
@@ -85,8 +90,12 @@ export function withIslands(towns: Entry[]): Entry[] {
         towns.filter(({ country }) => country === code),
       );
     const prominence = Math.max(town.prominence, ISLAND_PROMINENCE);
-    if (keyOf(name) === keyOf(town.name)) byId.set(town.geoname, { ...town, prominence });
-    else islands.push({ ...town, ...spot, geoname: null, name, otherNames: [], prominence });
+    const otherNames = aliasesOf(name);
+    if (keyOf(name) === keyOf(town.name)) {
+      byId.set(town.geoname, { ...town, prominence, otherNames: [...town.otherNames, ...otherNames] });
+    } else {
+      islands.push({ ...town, ...spot, geoname: null, name, otherNames, prominence });
+    }
   }
   return [...byId.values(), ...islands];
 }

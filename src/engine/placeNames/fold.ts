@@ -8,6 +8,9 @@ const SILENT =
 const BREAKS =
   /[^a-z0-9\u00c0-\u1fff\u2c00-\u2dff\u3005-\u3007\u3041-\ud7ff]|[\u00d7\u00f7\u05be\u060c\u30fb]/;
 
+/** Symbols and emoji that NFKD would expand to letters, such as U+2122 to "TM". */
+const LETTERLIKE_SYMBOLS = /[\u2100-\u214f\u2460-\u24ff\u3200-\u33ff\u{1f100}-\u{1f2ff}]/gu;
+
 /** Letters that people type as others, beyond those that remove-accents knows. */
 const TYPED_AS: Record<string, string> = {
   ß: 'ss',
@@ -22,6 +25,7 @@ const TYPED_AS: Record<string, string> = {
 
 export function wordsOf(text: string): string[] {
   return text
+    .replace(LETTERLIKE_SYMBOLS, ' ')
     .normalize('NFKD')
     .toLowerCase()
     .replace(SILENT, '')

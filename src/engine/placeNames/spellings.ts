@@ -4,6 +4,8 @@ import { keyOf, wordsOf } from './fold';
 const SPELLED_OUT = new Map(
   Object.entries({
     st: 'saint',
+    sankt: 'saint',
+    sint: 'saint',
     ste: 'sainte',
     sta: 'santa',
     sto: 'santo',
@@ -34,6 +36,8 @@ const ALSO_WRITTEN = new Map(
     ft: ['fort'],
     fort: ['ft'],
     point: ['pt'],
+    ko: ['koh'],
+    koh: ['ko'],
   }),
 );
 
@@ -49,6 +53,15 @@ const SHORTEST_LATER_WORD = 4;
 const COMMON_ENDINGS = new Set(
   'city town village township county district province region island islands park heights seccion'.split(' '),
 );
+
+const DESCRIPTIONS = new Set(
+  'the beach island islands isle isla of lake city town coast downtown'.split(' '),
+);
+
+/** "lake como" as "como". */
+export function withoutDescriptions(words: readonly string[]): string[] {
+  return words.filter((word) => !DESCRIPTIONS.has(word));
+}
 
 /** "st kilda" as "saint kilda". The last word stays, since it may be half typed. */
 export function spellOut(words: readonly string[]): string[] {
@@ -68,6 +81,10 @@ export function spellingsOf(name: string): string[] {
     }
   });
   return keys;
+}
+
+export function initialsOf(words: readonly string[]): string {
+  return words.map((word) => word[0]).join('');
 }
 
 /** The name without its tail, and without its article. */
