@@ -1,41 +1,44 @@
-import { utc } from '@date-fns/utc';
-import { parseISO } from 'date-fns/parseISO';
+// The same build as the app's: the package's main entry would replace the provider's time zone data.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import * as v from 'valibot';
+import type { Almanac, ForecastProvider } from '../../src/services/contracts';
 import { createClearSkyProvider } from '../../src/services/forecast/clearSkyProvider';
 import { createPlaceSearch } from '../../src/services/places/placeSearch';
-import type { Almanac, ForecastProvider } from '../../src/services/contracts';
 import type { Instant } from '../../src/types';
 import { openAtlasFile } from '../standins/atlasFile';
 
 const places = createPlaceSearch(openAtlasFile);
 
-const Degrees = v.pipe(v.string(), v.nonEmpty(), v.toNumber());
-/** A time with no offset is UTC, so that a line means the same on every machine. */
-const Time = v.pipe(
+const DegreesSchema = v.pipe(v.string(), v.nonEmpty(), v.toNumber());
+/** A time without an offset is parsed as UTC, so the output does not depend on the host's time zone. */
+const TimeSchema = v.pipe(
   v.string(),
-  v.regex(/^\d{4}-\d\d-\d\d([T ][\d:.]+(Z|[+-]\d\d(:?\d\d)?)?)?$/),
-  v.transform((text) => parseISO(text, { in: utc }).getTime()),
+  v.regex(/^\d{4}-\d\d-\d\d/),
+  v.transform((text) => moment.utc(text, moment.ISO_8601, true).valueOf()),
   v.number(),
 );
-const Request = v.strictTuple([Degrees, Degrees, Time]);
+const RequestSchema = v.object({
+  lat: v.message(DegreesSchema, 'lat must be a number'),
+  lon: v.message(DegreesSchema, 'lon must be a number'),
+  time: v.message(TimeSchema, 'time must be a valid ISO 8601 time, such as 2027-01-10T01:00:00Z'),
+  extraField: v.undefined('there must be only 3 fields'),
+});
 
-/** The shipped provider on the real atlas, with its clock stopped. */
-export function providerAt(at: Instant): ForecastProvider & Almanac {
-  return createClearSkyProvider({ now: () => at, places, openAtlas: openAtlasFile });
+function parseRequest(line: string): v.InferOutput<typeof RequestSchema> {
+  const [lat, lon, time, extraField] = line.split(',').map((field) => field.trim());
+  const result = v.safeParse(RequestSchema, { lat, lon, time, extraField });
+  if (result.success) return result.output;
+  throw new Error(`Expected lat,lon,time but received ${JSON.stringify(line)}: ${result.issues[0].message}.`);
+}
+
+/** Creates the shipped provider on the generated atlas, with its clock fixed at `time`. */
+export function createProviderAt(time: Instant): ForecastProvider & Almanac {
+  return createClearSkyProvider({ now: () => time, places, openAtlas: openAtlasFile });
 }
 
 export async function forecastReply(line: string): Promise<unknown> {
-  const request = v.safeParse(
-    Request,
-    line.split(',').map((field) => field.trim()),
-  );
-  if (!request.success) {
-    throw new Error(
-      `Expected lat,lon,ISO time, such as -33.87,151.21,2027-01-10T01:00:00Z; got ${JSON.stringify(line)}.`,
-    );
-  }
-  const [lat, lon, at] = request.output;
-  const forecast = await providerAt(at).getForecast(lat, lon);
+  const request = parseRequest(line);
+  const forecast = await createProviderAt(request.time).getForecast(request.lat, request.lon);
   return {
     ...forecast,
     hourly: forecast.hourly.map(({ time, uv }) => ({ time: new Date(time).toISOString(), uv })),

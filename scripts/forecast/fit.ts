@@ -1,39 +1,45 @@
-// Fits the model's climate to the monthly reference tables.
+// Fits the model's climatology to the monthly reference tables and writes src/data/climate.json.
 import { writeFileSync } from 'node:fs';
 import { URL } from 'node:url';
+import { BACKGROUND_DEPTH_550, getExcessFractionAbove } from '../../src/engine/clearSky/aerosol';
 import { weightedMean } from '../../src/engine/clearSky/blend';
-import { ORDINARY_AEROSOL, smogShareAbove } from '../../src/engine/clearSky/haze';
+import { getDataDirectory } from './dataDirectory';
 import { fitSnowfield, fitSnowLineShift } from './fitSnow';
 import { fitSpline } from './fitSpline';
 import { withIceSheets } from './iceSheets';
-import { onGround, pathArgument, readAlbedo, readHeightsKm, readMonthly } from './reference';
+import { DATA_FILES, onGround, readAlbedo, readHeightsKm, readMonthly } from './reference';
 
-const folder = pathArgument('tsx scripts/forecast/fit.ts <reference data folder>');
-const albedo = readAlbedo(folder);
-const heightsKm = withIceSheets(readHeightsKm(folder), albedo);
-const groundAlbedo = onGround(albedo, heightsKm);
+const dataDirectory = getDataDirectory(Object.values(DATA_FILES));
+const albedo = readAlbedo(dataDirectory);
+const heightsKm = withIceSheets(readHeightsKm(dataDirectory), albedo);
+const groundCells = onGround(albedo, heightsKm);
 
 const ozone = fitSpline(
-  readMonthly(folder, 'ozone.csv'),
+  readMonthly(dataDirectory, DATA_FILES.ozone),
   { latStep: 5, lonStep: 20, lowest: 150, step: 5 },
   (nearby, month) => weightedMean(nearby, ({ months }) => months[month] ?? 0),
 );
 
-// Least squares for the sea-level depth that, thinned to each cell's height, gives that cell's depth.
-const smog = fitSpline(
-  onGround(readMonthly(folder, 'aod550.csv.gz'), heightsKm),
+// Least squares for the sea-level depth that, scaled to each cell's elevation, gives that cell's depth.
+const excessAerosol = fitSpline(
+  onGround(readMonthly(dataDirectory, DATA_FILES.aerosol), heightsKm),
   { latStep: 5, lonStep: 5, lowest: 0, step: 0.02 },
   (nearby, month) =>
-    weightedMean(nearby, ({ months, heightKm }) => (months[month] ?? 0) * smogShareAbove(heightKm)) /
-      weightedMean(nearby, ({ heightKm }) => smogShareAbove(heightKm) ** 2) -
-    ORDINARY_AEROSOL,
+    weightedMean(nearby, ({ months, heightKm }) => (months[month] ?? 0) * getExcessFractionAbove(heightKm)) /
+      weightedMean(nearby, ({ heightKm }) => getExcessFractionAbove(heightKm) ** 2) -
+    BACKGROUND_DEPTH_550,
+);
+
+const landFraction = fitSpline(groundCells, { latStep: 10, lonStep: 10, lowest: 0, step: 0.05 }, (nearby) =>
+  weightedMean(nearby, ({ heightKm }) => (heightKm > 0 ? 1 : 0)),
 );
 
 const climate = {
   ozone,
-  smog,
-  snowLineShift: fitSnowLineShift(groundAlbedo),
-  snowfield: fitSnowfield(groundAlbedo),
+  excessAerosol,
+  landFraction,
+  snowLineShift: fitSnowLineShift(groundCells),
+  snowfield: fitSnowfield(groundCells),
 };
 writeFileSync(
   new URL('../../src/data/climate.json', import.meta.url),

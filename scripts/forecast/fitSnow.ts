@@ -1,5 +1,5 @@
 import { ramp, weightedMean } from '../../src/engine/clearSky/blend';
-import { snowCoverAt, zonalSnowLineKm } from '../../src/engine/clearSky/snow';
+import { getSnowCover, getZonalSnowLineKm } from '../../src/engine/clearSky/snow';
 import { LEVELS, type Spline } from '../../src/engine/clearSky/spline';
 import { fitSpline, type Nearby } from './fitSpline';
 import type { GroundCell } from './reference';
@@ -31,14 +31,14 @@ function bestShiftKm(nearby: Nearby<GroundCell>, month: number): number {
       heightKm,
       weight,
       seen: months[month] ?? 0,
-      lineKm: zonalSnowLineKm(lat, month),
+      lineKm: getZonalSnowLineKm(lat, month),
     }))
     // Open water says nothing of the snow on its shores.
     .filter(({ heightKm, seen }) => heightKm > 0 || seen > 0);
   const costs = SHIFTS_KM.map((shiftKm) =>
     evidence.reduce(
       (cost, { heightKm, weight, seen, lineKm }) => {
-        const missed = seen - snowCoverAt(heightKm, lineKm + shiftKm);
+        const missed = seen - getSnowCover(heightKm, lineKm + shiftKm);
         return cost + weight * missed ** 2 * (missed > 0 ? MISSED_SNOW_COST : 1);
       },
       shiftKm ** 2 * (shiftKm > 0 ? RAISING_COST : LOWERING_COST),

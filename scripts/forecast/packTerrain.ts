@@ -2,10 +2,11 @@
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { characterFor } from '../../src/services/forecast/terrainFormat';
+import { getDataDirectory } from './dataDirectory';
 import { withIceSheets } from './iceSheets';
-import { pathArgument, readAlbedo, readHeightsKm } from './reference';
+import { DATA_FILES, readAlbedo, readHeightsKm } from './reference';
 import { TERRAIN_FILE } from './terrainTable';
 
-const folder = pathArgument('tsx scripts/forecast/packTerrain.ts <reference data folder>');
-const cells = withIceSheets(readHeightsKm(folder), readAlbedo(folder)).flat();
+const dataDirectory = getDataDirectory([DATA_FILES.elevation, DATA_FILES.albedo]);
+const cells = withIceSheets(readHeightsKm(dataDirectory), readAlbedo(dataDirectory)).flat();
 writeFileSync(TERRAIN_FILE, gzipSync(cells.map(characterFor).join(''), { level: 9 }));

@@ -1,6 +1,6 @@
 // Reads the reference data that docs/forecast.md describes.
 import { parse } from 'csv-parse/sync';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { CELLS_PER_DEGREE } from '../../src/services/forecast/terrainFormat';
@@ -14,13 +14,12 @@ export interface GroundCell extends MonthlyCell {
   heightKm: number;
 }
 
-/** The script's one argument, a path. Without one that exists, prints the usage and exits. */
-export function pathArgument(usage: string): string {
-  const [path, ...extra] = process.argv.slice(2);
-  if (path && existsSync(path) && extra.length === 0) return path;
-  console.error(`Usage: ${usage}`);
-  return process.exit(2);
-}
+export const DATA_FILES = {
+  ozone: 'ozone.csv',
+  aerosol: 'aod550.csv.gz',
+  albedo: 'broadband-albedo.csv.gz',
+  elevation: 'elevation.csv.gz',
+};
 
 function readNumbers(file: string, firstLine: number): number[][] {
   const bytes = readFileSync(file);
@@ -28,17 +27,23 @@ function readNumbers(file: string, firstLine: number): number[][] {
   return rows.map((row) => row.map(Number));
 }
 
-export function readMonthly(folder: string, name: string): MonthlyCell[] {
-  return readNumbers(join(folder, name), 2).map(([lat = 0, lon = 0, ...months]) => ({ lat, lon, months }));
+export function readMonthly(dataDirectory: string, name: string): MonthlyCell[] {
+  return readNumbers(join(dataDirectory, name), 2).map(([lat = 0, lon = 0, ...months]) => ({
+    lat,
+    lon,
+    months,
+  }));
 }
 
-export function readAlbedo(folder: string): MonthlyCell[] {
-  return readMonthly(folder, 'broadband-albedo.csv.gz');
+export function readAlbedo(dataDirectory: string): MonthlyCell[] {
+  return readMonthly(dataDirectory, DATA_FILES.albedo);
 }
 
 /** Rows from north to south, each from 180° W. */
-export function readHeightsKm(folder: string): number[][] {
-  return readNumbers(join(folder, 'elevation.csv.gz'), 1).map((row) => row.map((metres) => metres / 1000));
+export function readHeightsKm(dataDirectory: string): number[][] {
+  return readNumbers(join(dataDirectory, DATA_FILES.elevation), 1).map((row) =>
+    row.map((metres) => metres / 1000),
+  );
 }
 
 /** Gives each one-degree cell the mean height of the terrain in it. */

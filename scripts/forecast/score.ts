@@ -1,79 +1,74 @@
-// Scores the shipped provider against ground measurements, beside the usual offline formula.
+// Scores the shipped provider and Madronich's formula against ground measurements. Exits with 1 if the
+// provider misses a goal.
 import { parse } from 'csv-parse/sync';
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { providerAt } from '../../dev/cli/forecast';
+import * as v from 'valibot';
+import { createProviderAt } from '../../dev/cli/forecast';
 import { uvAt } from '../../src/engine/curve';
 import { sunPosition } from '../../src/engine/sun';
-import type { Coordinates, Instant } from '../../src/types';
-import { pathArgument } from './reference';
+import { getDataDirectory } from './dataDirectory';
+import { type Measurement, MeasurementSchema, type ModelScore, scoreModel, type UvModel } from './scoring';
 
-interface Measurement extends Coordinates {
-  site: string;
-  time_utc: string;
-  uv: number;
-  clear_day: number;
-}
+const MEASUREMENTS_FILE = 'measured.csv';
 
-type Model = (at: Instant, where: Coordinates) => Promise<number>;
-/** Shares of 1. Error and bias are NaN at a station with no clear day. */
-type Score = Record<'error' | 'bias' | 'tooLow', number>;
+const GOALS: { label: string; limit: number; getValue: (score: ModelScore) => number }[] = [
+  { label: 'Error', limit: 0.079, getValue: (score) => score.mean.error },
+  { label: 'Too low', limit: 0.01, getValue: (score) => score.mean.tooLow },
+  { label: 'Too low, worst station', limit: 0.05, getValue: (score) => score.worstTooLow },
+];
 
-const LOWEST_SCORED_UV = 3;
-const TOO_LOW_BY = 1;
-
-const MODELS: Record<string, Model> = {
-  Noonglass: async (at, { lat, lon }) => uvAt((await providerAt(at).getForecast(lat, lon)).hourly, at),
-  'Madronich (2007) at 300 DU': async (at, where) =>
-    12.5 * Math.max(0, Math.sin((sunPosition(at, where).altitude * Math.PI) / 180)) ** 2.42,
+const getProviderUv: UvModel = async (time, { lat, lon }) => {
+  const { hourly } = await createProviderAt(time).getForecast(lat, lon);
+  return uvAt(hourly, time);
 };
 
-function mean(values: number[]): number {
-  const known = values.filter((value) => !Number.isNaN(value));
-  return known.reduce((sum, value) => sum + value, 0) / known.length;
+/** Madronich (2007) with 300 DU of ozone. */
+const getMadronichUv: UvModel = async (time, coordinates) => {
+  const cosZenith = Math.sin((sunPosition(time, coordinates).altitude * Math.PI) / 180);
+  return 12.5 * Math.max(0, cosZenith) ** 2.42;
+};
+
+function readMeasurements(path: string): Measurement[] {
+  const records = parse(readFileSync(path), { bom: true, cast: true, columns: true });
+  const result = v.safeParse(v.array(MeasurementSchema), records, { abortEarly: true });
+  if (!result.success) throw new Error(`Invalid record in ${path}:\n${v.summarize(result.issues)}`);
+  return result.output;
 }
 
-async function scoreStation(model: Model, rows: Measurement[]): Promise<Score> {
-  const misses: number[] = [];
-  let tooLow = 0;
-  for (const row of rows) {
-    const uv = await model(Date.parse(row.time_utc), row);
-    if (!Number.isFinite(uv)) throw new Error(`No UV for ${row.site} at ${row.time_utc}.`);
-    if (row.clear_day === 1) misses.push(uv / row.uv - 1);
-    if (row.uv - uv > TOO_LOW_BY) tooLow += 1;
+function formatPercent(fraction: number): string {
+  return Number.isNaN(fraction) ? '-' : `${(fraction * 100).toFixed(1)}%`;
+}
+
+function printRow(label: string, cells: string[]): void {
+  console.log(label.padEnd(24) + cells.map((cell) => cell.padStart(11)).join(''));
+}
+
+function printStations(modelName: string, { byStation, mean }: ModelScore): void {
+  printRow(modelName, ['Error', 'Bias', 'Too low']);
+  for (const [label, { error, bias, tooLow }] of [...byStation, ['Mean of stations', mean] as const]) {
+    printRow(`  ${label}`, [error, bias, tooLow].map(formatPercent));
   }
-  return { error: mean(misses.map(Math.abs)), bias: mean(misses), tooLow: tooLow / rows.length };
+  console.log();
 }
 
-function printRow(name: string, cells: (string | number)[]): void {
-  const percent = (share: number): string => (Number.isNaN(share) ? '-' : `${(share * 100).toFixed(1)}%`);
-  console.log(
-    name.padEnd(28),
-    ...cells.map((cell) => (typeof cell === 'string' ? cell : percent(cell)).padStart(8)),
-  );
-}
+async function printReport(dataDirectory: string): Promise<void> {
+  const measurements = readMeasurements(join(dataDirectory, MEASUREMENTS_FILE));
+  const providerScore = await scoreModel(getProviderUv, measurements);
+  const madronichScore = await scoreModel(getMadronichUv, measurements);
+  printStations('Noonglass', providerScore);
+  printStations('Madronich', madronichScore);
 
-async function report(path: string): Promise<void> {
-  const file = statSync(path).isDirectory() ? join(path, 'measured.csv') : path;
-  const rows = parse<Measurement>(readFileSync(file), { columns: true, cast: true }).filter(
-    ({ uv }) => uv >= LOWEST_SCORED_UV,
-  );
-  const stations = [...new Set(rows.map(({ site }) => site))].sort();
-  for (const [name, model] of Object.entries(MODELS)) {
-    printRow(name, ['Error', 'Bias', 'Too low']);
-    const scores: Score[] = [];
-    for (const station of stations) {
-      const score = await scoreStation(
-        model,
-        rows.filter(({ site }) => site === station),
-      );
-      scores.push(score);
-      printRow(`  ${station}`, [score.error, score.bias, score.tooLow]);
-    }
-    const all = (key: keyof Score): number[] => scores.map((score) => score[key]);
-    printRow('  Mean of stations', [all('error'), all('bias'), all('tooLow')].map(mean));
-    printRow('  Worst station', ['', '', Math.max(...all('tooLow'))]);
+  printRow('', ['Noonglass', 'Madronich', 'At most']);
+  for (const { label, limit, getValue } of GOALS) {
+    const isMet = getValue(providerScore) <= limit;
+    const percentages = [getValue(providerScore), getValue(madronichScore), limit].map(formatPercent);
+    printRow(label, [...percentages, isMet ? 'met' : 'MISSED']);
+    if (!isMet) process.exitCode = 1;
   }
 }
 
-void report(pathArgument('tsx scripts/forecast/score.ts <reference data folder or measured.csv>'));
+printReport(getDataDirectory([MEASUREMENTS_FILE])).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,52 +1,60 @@
 import { mix, ramp, weightedMean } from './blend';
 
-/** A cell of the terrain grid, and how many cells its centre lies from the spot. */
+/** A terrain grid cell, with the distance in cells from its centre to the queried coordinates. */
 export interface TerrainCell {
   heightKm: number;
   rowsAway: number;
   columnsAway: number;
 }
 
-export interface Ground {
-  /** Where a person at the spot is taken to stand. */
+interface WeightedCell {
   heightKm: number;
-  /** How far that is above the region's mean; negative in a valley. */
-  prominenceKm: number;
-  /** The land around, whose snow brightens the sky over the spot. */
-  surroundings: { heightKm: number; weight: number }[];
+  weight: number;
 }
 
-/** Terrain this many cells away or more has no say. */
-export const TERRAIN_REACH = 2;
+export interface Ground {
+  /** Estimated elevation of the user. */
+  heightKm: number;
+  /** `heightKm` minus the regional mean elevation; negative in a valley. */
+  prominenceKm: number;
+  /** Adjacent cells, whose snow contributes to the effective albedo. */
+  adjacentCells: WeightedCell[];
+}
 
-/** A lift climbs out of a valley within a few kilometres, so a low town soon stops counting. */
-const LOW_TOWN_KM = [1.5, 6] as const;
-const HIGH_TOWN_KM = [8, 25] as const;
-const HIGHEST_HIDDEN_SUMMIT_KM = 1.2;
+/** Distance in cells at which a cell's weight in the regional mean reaches 0. */
+export const TERRAIN_RADIUS = 2;
 
-function within(cells: readonly TerrainCell[], reach: number): Ground['surroundings'] {
+/**
+ * Distances over which the elevation changes from the nearest town's to the terrain's. The range is short
+ * for a town below the terrain, because a ski lift leaves a valley within a few kilometres.
+ */
+const LOW_TOWN_RANGE_KM = [1.5, 6] as const;
+const HIGH_TOWN_RANGE_KM = [8, 25] as const;
+const MAX_RELIEF_MARGIN_KM = 1.2;
+
+function weightCells(cells: readonly TerrainCell[], radius: number): WeightedCell[] {
   return cells
     .map(({ heightKm, rowsAway, columnsAway }) => ({
       heightKm,
-      weight: ramp(rowsAway, reach, 0) * ramp(columnsAway, reach, 0),
+      weight: ramp(rowsAway, radius, 0) * ramp(columnsAway, radius, 0),
     }))
     .filter(({ weight }) => weight > 0);
 }
 
-export function groundFrom(
+export function estimateGround(
   cells: readonly TerrainCell[],
-  town: { distanceKm: number; elevationM: number | null },
+  nearestTown: { distanceKm: number; elevationM: number | null },
 ): Ground {
-  const surroundings = within(cells, 1);
-  const meanKm = weightedMean(surroundings, (cell) => cell.heightKm);
-  const region = within(cells, TERRAIN_REACH);
-  const regionKm = weightedMean(region, (cell) => cell.heightKm);
-  const reliefKm = Math.sqrt(weightedMean(region, (cell) => (cell.heightKm - regionKm) ** 2));
-  // A cell's mean hides its summits, so rugged land is read high. A shore below them stays low.
-  const openKm = meanKm + Math.min(2 * reliefKm, 2 * meanKm, HIGHEST_HIDDEN_SUMMIT_KM);
+  const adjacentCells = weightCells(cells, 1);
+  const localMeanKm = weightedMean(adjacentCells, (cell) => cell.heightKm);
+  const regionCells = weightCells(cells, TERRAIN_RADIUS);
+  const regionMeanKm = weightedMean(regionCells, (cell) => cell.heightKm);
+  const reliefKm = Math.sqrt(weightedMean(regionCells, (cell) => (cell.heightKm - regionMeanKm) ** 2));
+  // Cell means underestimate summits, so relief adds a margin. The `localMeanKm` bound keeps coasts low.
+  const terrainKm = localMeanKm + Math.min(2 * reliefKm, 2 * localMeanKm, MAX_RELIEF_MARGIN_KM);
 
-  const townKm = town.elevationM === null ? meanKm : town.elevationM / 1000;
-  const [near, far] = townKm < openKm ? LOW_TOWN_KM : HIGH_TOWN_KM;
-  const heightKm = mix(townKm, openKm, ramp(town.distanceKm, near, far));
-  return { heightKm, prominenceKm: heightKm - regionKm, surroundings };
+  const townKm = nearestTown.elevationM === null ? localMeanKm : nearestTown.elevationM / 1000;
+  const [startKm, endKm] = townKm < terrainKm ? LOW_TOWN_RANGE_KM : HIGH_TOWN_RANGE_KM;
+  const heightKm = mix(townKm, terrainKm, ramp(nearestTown.distanceKm, startKm, endKm));
+  return { heightKm, prominenceKm: heightKm - regionMeanKm, adjacentCells };
 }

@@ -1,39 +1,54 @@
 import climate from '../../data/climate.json';
 import type { Coordinates, Instant } from '../../types';
+import { getAerosolDepth, SINGLE_SCATTERING_ALBEDO } from './aerosol';
 import { mix, ramp } from './blend';
 import type { Ground } from './ground';
-import { HAZE_ALBEDO, hazeAbove } from './haze';
+import { getOzoneHoleFactor } from './ozoneHole';
 import type { Sky } from './radiation';
 import { seasonAt, sunDistanceAu } from './season';
-import { snowCoverOf, zonalSnowLineKm } from './snow';
+import { getEffectiveSnowCover, getZonalSnowLineKm } from './snow';
 import { splineAt } from './spline';
 
-const BARE_ALBEDO = 0.05;
-/** Snow among trees, rocks and roofs. */
-const SNOW_ALBEDO = 0.65;
-/** Unbroken snow on an ice sheet, sea ice or tundra. */
-const SNOWFIELD_ALBEDO = 0.96;
-/** Ground that is white on this share of days is taken to be white today. */
-const USUALLY_WHITE = 0.75;
+/** Returns one location's climatological inputs to the radiation formula at a time. */
+export type SkyModel = (time: Instant) => Sky;
 
-/** The typical cloudless sky over a place, at any time of year. */
-export function skyOver(where: Coordinates, ground: Ground): (at: Instant) => Sky {
-  const ozone = splineAt(climate.ozone, where);
-  const smog = splineAt(climate.smog, where);
-  const snowfield = splineAt(climate.snowfield, where);
-  const snowCover = splineAt(climate.snowLineShift, where, (shiftKm, month) =>
-    snowCoverOf(ground, zonalSnowLineKm(where.lat, month) + shiftKm),
+const SNOW_FREE_ALBEDO = 0.05;
+/** Snow interrupted by trees, rocks and buildings. */
+const SNOW_ALBEDO = 0.65;
+/** Continuous snow on an ice sheet, sea ice or tundra. */
+const SNOWFIELD_ALBEDO = 0.96;
+/** Mean snow cover from which the full snow albedo applies. Below 1, so that UV is biased high. */
+const FULL_SNOW_COVER = 0.75;
+
+export function createSkyModel(coordinates: Coordinates, ground: Ground): SkyModel {
+  const { lat } = coordinates;
+  const { heightKm } = ground;
+  const getOzoneDu = splineAt(
+    climate.ozone,
+    coordinates,
+    (meanDu, month) => meanDu * getOzoneHoleFactor(lat, month),
+  );
+  const getExcessDepth = splineAt(climate.excessAerosol, coordinates);
+  const getLandFraction = splineAt(climate.landFraction, coordinates);
+  const getSnowfieldFraction = splineAt(climate.snowfield, coordinates);
+  const getSnowCover = splineAt(climate.snowLineShift, coordinates, (shiftKm, month) =>
+    getEffectiveSnowCover(ground, getZonalSnowLineKm(lat, month) + shiftKm),
   );
 
-  return (at) => {
-    const season = seasonAt(at);
-    const snowAlbedo = mix(SNOW_ALBEDO, SNOWFIELD_ALBEDO, snowfield(season));
+  return (time) => {
+    const season = seasonAt(time);
+    const snowAlbedo = mix(SNOW_ALBEDO, SNOWFIELD_ALBEDO, getSnowfieldFraction(season));
     return {
-      ozoneDu: ozone(season),
-      heightKm: ground.heightKm,
-      haze: hazeAbove(where.lat, ground.heightKm, smog(season)),
-      hazeAlbedo: HAZE_ALBEDO,
-      groundAlbedo: mix(BARE_ALBEDO, snowAlbedo, ramp(snowCover(season), 0, USUALLY_WHITE)),
+      ozoneDu: getOzoneDu(season),
+      heightKm,
+      aerosolDepth: getAerosolDepth({
+        lat,
+        heightKm,
+        landFraction: getLandFraction(season),
+        excessDepth: getExcessDepth(season),
+      }),
+      singleScatteringAlbedo: SINGLE_SCATTERING_ALBEDO,
+      groundAlbedo: mix(SNOW_FREE_ALBEDO, snowAlbedo, ramp(getSnowCover(season), 0, FULL_SNOW_COVER)),
       sunDistanceAu: sunDistanceAu(season),
     };
   };

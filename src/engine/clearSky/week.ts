@@ -1,12 +1,13 @@
 import type { Coordinates, DailyPeak, Forecast, Instant, LocalDate, UvPoint } from '../../types';
 import { sunPosition } from '../sun';
 import { DAY, daySpan, formatTime, HOUR, instantOf, localDate, shiftDate } from '../zonedTime';
-import { clearSkyUv, type Sky } from './radiation';
+import { clearSkyUv } from './radiation';
 import { MONTHS } from './season';
+import type { SkyModel } from './sky';
 
 export interface Site extends Coordinates {
   timezone: string;
-  skyAt(at: Instant): Sky;
+  getSky: SkyModel;
 }
 
 const DAYS = 7;
@@ -15,7 +16,7 @@ const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 function pointAt(time: Instant, site: Site): UvPoint {
   const { altitude } = sunPosition(time, site);
-  return { time, uv: altitude > 0 ? Math.round(clearSkyUv(altitude, site.skyAt(time)) * 100) / 100 : 0 };
+  return { time, uv: altitude > 0 ? Math.round(clearSkyUv(altitude, site.getSky(time)) * 100) / 100 : 0 };
 }
 
 /** The day's whole local hours, without the midnight that ends it. */

@@ -1,35 +1,29 @@
-import { groundFrom } from '../../engine/clearSky/ground';
-import { skyOver } from '../../engine/clearSky/sky';
 import { midMonthPeaks, type Site, weekAhead } from '../../engine/clearSky/week';
 import type { Instant } from '../../types';
 import type { Almanac, ForecastProvider, PlaceSearch, SqlConnection } from '../contracts';
-import { terrainAround } from './terrain';
+import { loadSkyModel } from './loadSkyModel';
 
-interface Sources {
+interface Dependencies {
   now: () => Instant;
   places: PlaceSearch;
   openAtlas: () => Promise<SqlConnection>;
 }
 
-/** The UV of a cloudless day, worked out on the phone for any place and date. */
-export function createClearSkyProvider({ now, places, openAtlas }: Sources): ForecastProvider & Almanac {
-  async function siteAt(lat: number, lon: number): Promise<Site> {
-    if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
-      throw new RangeError(
-        `Latitude runs from -90 to 90 and longitude from -180 to 180; got ${lat}, ${lon}.`,
-      );
-    }
-    const where = { lat, lon };
-    const [{ timezone }, town, cells] = await Promise.all([
+/** Creates a provider that computes clear-sky UV on the device for any coordinates and date. */
+export function createClearSkyProvider({ now, places, openAtlas }: Dependencies): ForecastProvider & Almanac {
+  async function loadSite(lat: number, lon: number): Promise<Site> {
+    if (!(Math.abs(lat) <= 90)) throw new RangeError(`lat must be from -90 to 90; received ${lat}.`);
+    if (!(Math.abs(lon) <= 180)) throw new RangeError(`lon must be from -180 to 180; received ${lon}.`);
+    const atlas = await openAtlas();
+    const [{ timezone }, getSky] = await Promise.all([
       places.describe(lat, lon),
-      places.nearest(lat, lon),
-      openAtlas().then((atlas) => terrainAround(atlas, where)),
+      loadSkyModel(atlas, places, { lat, lon }),
     ]);
-    return { ...where, timezone, skyAt: skyOver(where, groundFrom(cells, town)) };
+    return { lat, lon, timezone, getSky };
   }
 
   return {
-    getForecast: async (lat, lon) => ({ ...weekAhead(await siteAt(lat, lon), now()), source: 'primary' }),
-    monthlyPeaks: async (lat, lon) => midMonthPeaks(await siteAt(lat, lon), now()),
+    getForecast: async (lat, lon) => ({ ...weekAhead(await loadSite(lat, lon), now()), source: 'primary' }),
+    monthlyPeaks: async (lat, lon) => midMonthPeaks(await loadSite(lat, lon), now()),
   };
 }
