@@ -13,14 +13,18 @@ const DegreesSchema = v.pipe(v.string(), v.nonEmpty(), v.toNumber());
 /** A time without an offset is parsed as UTC, so the output does not depend on the host's time zone. */
 const TimeSchema = v.pipe(
   v.string(),
-  v.regex(/^\d{4}-\d\d-\d\d/),
+  // The solar position series diverges for dates far from the present.
+  v.regex(/^(19|20)\d\d-\d\d-\d\d/),
   v.transform((text) => moment.utc(text, moment.ISO_8601, true).valueOf()),
   v.number(),
 );
 const RequestSchema = v.object({
   lat: v.message(DegreesSchema, 'lat must be a number'),
   lon: v.message(DegreesSchema, 'lon must be a number'),
-  time: v.message(TimeSchema, 'time must be a valid ISO 8601 time, such as 2027-01-10T01:00:00Z'),
+  time: v.message(
+    TimeSchema,
+    'time must be a valid ISO 8601 time from 1900 to 2099, such as 2027-01-10T01:00:00Z',
+  ),
   extraField: v.undefined('there must be only 3 fields'),
 });
 
