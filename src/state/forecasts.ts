@@ -53,8 +53,11 @@ export function forecastQuery(app: App, place: Place): FetchQueryOptions<boolean
 }
 
 /** Never rejects: a failure leaves the cache as it was. */
-export function refresh(app: App, place: Place): Promise<void> {
-  return app.queries.prefetchQuery(forecastQuery(app, place));
+export async function refresh(app: App, place: Place): Promise<void> {
+  const options = forecastQuery(app, place);
+  // Without this, a clock that was set back leaves the query fresh until `dataUpdatedAt` is reached again.
+  void app.queries.invalidateQueries({ queryKey: options.queryKey, refetchType: 'none' });
+  await app.queries.query(options).catch(() => undefined);
 }
 
 /** Brings a place's stored forecast into memory. */
