@@ -18,8 +18,7 @@ export interface Outlook extends Estimate {
   lapseAt: Instant;
 }
 
-function whenLapseBurns(session: Session, curve: Curve, reapplyAt: Instant): Instant {
-  const bareFrom = Math.max(reapplyAt, session.countedTo);
+function whenLapseBurns(session: Session, curve: Curve, bareFrom: Instant): Instant {
   const coveredJ = doseOver(curve, { from: session.countedTo, to: bareFrom }, session);
   const leftJ = session.limitJ - session.doseJ - session.lapseJ - coveredJ;
   return whenDoseReaches(curve, bareFrom, leftJ, { spf: 0, beach: session.beach });
@@ -30,12 +29,14 @@ export function outlookOf(session: Session, curve: Curve): Outlook {
   const restOfDay = { from, to: dayAround(from, session.timezone).to };
   const { limitAt, burnsToday } = estimate(curve, restOfDay, limitJ - doseJ, session);
   const reapplyAt = reapplyDueAt(session);
+  // Changing overdue sunscreen to none clears `reapplyAt`, but the accrued `lapseJ` still counts.
+  const bareFrom = reapplyAt ?? (session.lapseJ > 0 ? from : Infinity);
   return {
     limitAt,
     burnsToday,
     endsAt: Math.min(session.state === 'running' ? limitAt : Infinity, cutOffAt(session)),
     warningAt: whenDoseReaches(curve, from, WARNING_SHARE * limitJ - doseJ, session),
     reapplyAt,
-    lapseAt: reapplyAt !== null && reapplyAt < limitAt ? whenLapseBurns(session, curve, reapplyAt) : Infinity,
+    lapseAt: bareFrom < limitAt ? whenLapseBurns(session, curve, Math.max(bareFrom, from)) : Infinity,
   };
 }

@@ -1,11 +1,11 @@
 import { dueReminders } from '../engine/reminders/plan';
 import type { Situation } from '../engine/situation';
-import { MINUTE } from '../engine/zonedTime';
+import { HOUR } from '../engine/zonedTime';
 import type { Reminder } from '../types';
 import type { App } from './app';
 
-/** A notification whose time has just come is on its way, and cancelling it would lose the alert. */
-const DELIVERY_WINDOW = MINUTE;
+/** Android may deliver an inexact alarm up to an hour late. Cancelling it sooner would lose the alert. */
+const DELIVERY_WINDOW = HOUR;
 
 const succeeds = (call: Promise<void>): Promise<boolean> =>
   call.then(
@@ -15,17 +15,23 @@ const succeeds = (call: Promise<void>): Promise<boolean> =>
 
 /**
  * Makes the pending notifications exactly those that are due. Gives the ones that the system now holds,
- * or null if it could not be asked.
+ * or null if they could not be planned.
  */
 export async function alignReminders(
   { services: { notifier }, store }: App,
   situationNow: () => Situation,
 ): Promise<{ situation: Situation; scheduled: Reminder[] } | null> {
   try {
-    const [notifications, pending] = await Promise.all([notifier.permission(), notifier.pending()]);
+    // A failure of either query must not keep the limit alert from being scheduled.
+    const [permission, listed] = await Promise.all([
+      notifier.permission().catch(() => null),
+      notifier.pending().catch(() => null),
+    ]);
+    const notifications = permission ?? store.getState().notifications;
+    const pending = listed ?? [];
     // Read after `pending`, or one delivered in between would look both due and missing.
     const situation = situationNow();
-    const due = dueReminders(situation, notifications);
+    const due = dueReminders(situation, notifications ?? 'granted');
 
     const scheduled: Reminder[] = [];
     for (const reminder of due) {
@@ -41,7 +47,7 @@ export async function alignReminders(
 
     store.setState({
       notifications,
-      remindersFailed: scheduled.length < due.length || cancelled.includes(false),
+      remindersFailed: !permission || !listed || scheduled.length < due.length || cancelled.includes(false),
     });
     return { situation, scheduled };
   } catch {

@@ -5,7 +5,7 @@ import { peakSentence, uvWithLevel } from '../phrases';
 import type { Situation } from '../situation';
 import { daysAhead } from '../uvDay';
 import { levelOf } from '../uvLevel';
-import { DAY, localDate } from '../zonedTime';
+import { DAY, localDate, SECOND } from '../zonedTime';
 import { partsOf, reminderId } from './ids';
 
 /** A city is one place, whether it is reached by a location fix or by its name. */
@@ -30,7 +30,8 @@ export function highUvAlerts({ here, alerts, pro, phone, now, highUvMarks }: Sit
     const body = `UV is now ${uvWithLevel(uv)}. ${levelOf(uv).advice}. ${peakSentence(day, place, phone)}`;
     return {
       id: reminderId('high-uv', day.date, place.id),
-      at,
+      // iOS delivers at the start of the second. An update later in that second would schedule it again.
+      at: at === now ? now : Math.ceil(at / SECOND) * SECOND,
       text: `High UV alert for ${place.name}\n${body}`,
     };
   });

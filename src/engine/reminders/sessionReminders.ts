@@ -1,6 +1,6 @@
-import type { Instant, Reminder, ReminderKind, Session } from '../../types';
+import type { ClockFace, Instant, Reminder, ReminderKind, Session } from '../../types';
 import { outlookOf, WARNING_SHARE } from '../outlook';
-import { duration, percent } from '../phrases';
+import { duration, percent, zoneNote } from '../phrases';
 import { REAPPLY_EVERY } from '../session';
 import type { Situation } from '../situation';
 import { formatTime, MINUTE } from '../zonedTime';
@@ -14,6 +14,13 @@ export function awaitsReapplication(id: string, session: Session): boolean {
   return kind === 'reapply' && sessionId === session.id && Number(reapplications) === session.reapplications;
 }
 
+/** "9:25 AM", or "9:25 AM Sydney time" where the phone's offset differs from the place's. */
+function formatPlaceTime(at: Instant, { placeName, timezone }: Session, phone: ClockFace): string {
+  const time = formatTime(at, { ...phone, timezone });
+  const note = zoneNote({ name: placeName, timezone }, phone, at);
+  return note ? `${time} ${note}` : time;
+}
+
 export function sessionReminders({ outing, now, phone }: Situation): Reminder[] {
   if (!outing) return [];
   const { session, curve } = outing;
@@ -24,8 +31,10 @@ export function sessionReminders({ outing, now, phone }: Situation): Reminder[] 
   };
 
   if (session.pausedAt === null) {
-    const face = { ...phone, timezone: session.timezone };
-    const leave = limitAt <= endsAt ? `Be out of the sun by ${formatTime(limitAt, face)}.` : 'Take a break.';
+    const leave =
+      limitAt <= endsAt
+        ? `Be out of the sun by ${formatPlaceTime(limitAt, session, phone)}.`
+        : 'Take a break.';
     add(
       'limit',
       limitAt,
