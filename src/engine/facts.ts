@@ -1,6 +1,6 @@
 import type { ClockFace, Facts, Instant, Session } from '../types';
 import { activePlace, currentPlace } from './places';
-import { advance, isActive, moveTo } from './session';
+import { advance, isActive, moveTo, recountDose } from './session';
 import type { Situation } from './situation';
 
 export const NO_FACTS: Facts = {
@@ -57,11 +57,12 @@ export function countTo(facts: Facts, now: Instant): Facts {
 export function followLocation(facts: Facts): Facts {
   const place = currentPlace(facts);
   const forecast = place && facts.forecasts[place.id];
-  if (!place || !forecast) return facts;
+  const outing = outingOf(facts);
+  if (!place || !forecast || !outing) return facts;
   return stepSession(facts, (session) => {
     const covered = (forecast.hourly.at(-1)?.time ?? 0) > session.countedTo;
     return session.followsLocation && session.placeId !== place.id && covered
-      ? moveTo(session, place)
+      ? moveTo(recountDose(session, outing.curve, forecast.hourly), place)
       : session;
   });
 }

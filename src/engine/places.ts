@@ -8,7 +8,7 @@ export const PlaceName = v.pipe(
   v.normalize(),
   v.transform((name) => name.replace(/[\s\p{Cc}\u200B]+/gu, ' ')),
   v.trim(),
-  v.nonEmpty('Enter a name for this place.'),
+  v.regex(/[^\s\p{Cf}]/u, 'Enter a name for this place.'),
   v.check((name) => [...name].length <= LONGEST_NAME, `A name can have at most ${LONGEST_NAME} characters.`),
 );
 

@@ -7,6 +7,8 @@ import { dayAround, HOUR, SECOND } from './zonedTime';
 export const REAPPLY_EVERY = 2 * HOUR;
 const LONGEST_SESSION = 12 * HOUR;
 const DOUBLE_TAP = 30 * SECOND;
+/** A recount stops just short of the limit, so that the limit alert is still scheduled and delivered. */
+const MAX_RECOUNT_SHARE = 0.99;
 
 export interface SessionChoice extends Exposure {
   mode: SessionMode;
@@ -74,16 +76,23 @@ export function begin(
   );
 }
 
+function crossesMidnight({ startedAt, countedTo, timezone }: Session): boolean {
+  return countedTo >= dayAround(startedAt, timezone).to;
+}
+
 /** The clock was set back. Every moment moves with it, so no countdown grows and no sun goes uncounted. */
 function rebase(session: Session, now: Instant): Session {
   const shift = now - session.countedTo;
-  return {
+  const shifted = {
     ...session,
     countedTo: now,
     startedAt: session.startedAt + shift,
     pausedAt: session.pausedAt === null ? null : session.pausedAt + shift,
     appliedAt: session.appliedAt === null ? null : session.appliedAt + shift,
   };
+  // If only the shift puts `startedAt` on the previous date, the whole dose still belongs to today's total.
+  const startChangedDate = crossesMidnight(shifted) && !crossesMidnight(session);
+  return startChangedDate ? { ...shifted, nextDayJ: session.doseJ } : shifted;
 }
 
 function countSun(session: Session, curve: Curve, to: Instant): Session {
@@ -114,6 +123,18 @@ export function advance(session: Session, curve: Curve, now: Instant): Session {
     if (limitAt <= to) return { ...end(counted), state: 'completed', doseJ: session.limitJ };
   }
   return to === cutOffAt(session) ? end(counted) : counted;
+}
+
+/**
+ * Adds the dose that `oldCurve` missed if the user was under `newCurve` from the start, and never subtracts.
+ * The times of past pauses and exposure changes are not stored, so it is exact only without them.
+ */
+export function recountDose(session: Session, oldCurve: Curve, newCurve: Curve): Session {
+  const { startedAt: from, countedTo: to, doseJ, limitJ } = session;
+  const differenceJ = doseOver(newCurve, { from, to }, session) - doseOver(oldCurve, { from, to }, session);
+  if (differenceJ <= 0) return session;
+  const recountedJ = doseJ + (differenceJ * timeInSun(session)) / (to - from);
+  return { ...session, doseJ: Math.max(doseJ, Math.min(recountedJ, MAX_RECOUNT_SHARE * limitJ)) };
 }
 
 export function pause(session: Session): Session {

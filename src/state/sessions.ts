@@ -86,15 +86,14 @@ export async function deleteSession(app: App, session: Session): Promise<void> {
   if (isActive(session)) return;
   const reapplications = await read(app, (db) => keepReapplications(db, session.id)).catch(() => null);
   if (!reapplications) return showToast(app, { text: NOT_SAVED });
-  const others = (sessions: Session[]): Session[] => sessions.filter(({ id }) => id !== session.id);
   const remove: Change = (facts) => [
-    { ...facts, sessions: others(facts.sessions) },
+    { ...facts, sessions: facts.sessions.filter(({ id }) => id !== session.id) },
     deleteSessionRow(session.id),
   ];
-  const putBack: Change = (facts) => [
-    { ...facts, sessions: [session, ...others(facts.sessions)] },
-    reapplications,
-  ];
+  const putBack: Change = (facts) =>
+    facts.sessions.some(({ id }) => id === session.id)
+      ? facts
+      : [{ ...facts, sessions: [session, ...facts.sessions] }, reapplications];
   if (await changeSessions(app, remove)) {
     showToast(app, { text: 'Session deleted', undo: () => void changeSessions(app, putBack) });
   }
