@@ -5,10 +5,21 @@ export function createDatabaseFile(initialBytes) {
   let bytes = initialBytes;
   let connection;
 
+  function tryExecute(sql) {
+    try {
+      connection.database.exec(sql);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
   /** Closes the connection as a killed process does: an open transaction is rolled back. */
   function close() {
     if (!connection) return;
-    bytes = connection.database.export();
+    tryExecute('ROLLBACK');
+    // SQLite can neither export nor write to a file whose schema it cannot read.
+    if (tryExecute('SELECT 1 FROM sqlite_master')) bytes = connection.database.export();
     connection.database.close();
     connection = undefined;
   }

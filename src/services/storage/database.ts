@@ -10,7 +10,13 @@ export class NewerDatabaseError extends Error {}
 
 /** All or nothing. The connection is shared, so callers run one at a time. */
 export async function inTransaction(db: Database, work: () => Promise<unknown>): Promise<void> {
-  await db.transaction(work);
+  try {
+    await db.transaction(work);
+  } catch (error) {
+    // A failed ROLLBACK leaves the transaction open, and every later BEGIN would fail until a restart.
+    await db.run(sql`ROLLBACK`).catch(() => undefined);
+    throw error;
+  }
 }
 
 /** Opens the file and brings it to the latest version. One from a later release is left untouched. */

@@ -6,7 +6,7 @@ import type { Facts, Instant } from '../../types';
 import type { Vault } from '../contracts';
 import { type Database, inTransaction } from './database';
 import { alertSettings, appState, forecastCache, places, sessions } from './schema';
-import { readSecrets, writeSecrets } from './secrets';
+import { readSecrets, removeSecrets, writeSecrets } from './secrets';
 
 /** Rows that are not held in memory, written in the same transaction as a change of facts. */
 export type Write = (db: Database) => PromiseLike<unknown>;
@@ -29,8 +29,7 @@ function alertRow({ alerts, highUvMarks }: Facts): typeof alertSettings.$inferSe
 /** Everything but the forecasts, which are read as their places come into use. */
 export async function loadFacts(db: Database, vault: Vault, now: Instant): Promise<Facts> {
   const recent = or(isNull(sessions.endedAt), gte(sessions.endedAt, now - 2 * DAY));
-  const [secrets, appRows, alertRows, placeRows, sessionRows] = await Promise.all([
-    readSecrets(vault),
+  const [appRows, alertRows, placeRows, sessionRows] = await Promise.all([
     db.select().from(appState),
     db.select().from(alertSettings),
     db.select().from(places).orderBy(places.createdAt),
@@ -39,10 +38,13 @@ export async function loadFacts(db: Database, vault: Vault, now: Instant): Promi
   const { onboarded, activePlaceId, locationOff, unseenSummaryId } = appRows[0] ?? appRow(NO_FACTS);
   const { dailySummary, summaryTime, highUv, highUvThreshold, highUvMarks } =
     alertRows[0] ?? alertRow(NO_FACTS);
+  // The keychain outlives an uninstall, an erased database and an interrupted "Delete all data", so the
+  // database says who is new. Leftover entries are never read, and a failed removal is retried next launch.
+  if (!onboarded) await removeSecrets(vault).catch(() => undefined);
+  const { profile, entitlement } = onboarded ? await readSecrets(vault) : NO_FACTS;
   return {
-    // The keychain outlives an uninstall and the database does not, so the database says who is new.
-    profile: onboarded ? secrets.profile : null,
-    entitlement: secrets.entitlement,
+    profile,
+    entitlement,
     alerts: { dailySummary, summaryTime, highUv, highUvThreshold },
     highUvMarks,
     places: placeRows,
@@ -103,10 +105,15 @@ export async function saveFacts(
   after: Facts,
   also?: Write,
 ): Promise<void> {
-  await writeSecrets(vault, before, after);
+  // The vault cannot join the transaction, so the write that makes a change effective comes last: the
+  // `onboarded` column for a new profile, and the vault entry for any later change of a secret.
+  const isOnboarding = before.profile === null;
+  if (isOnboarding) await writeSecrets(vault, before, after);
   const writes = differences(before, after).concat(also ?? []);
-  if (writes.length === 0) return;
-  await inTransaction(db, async () => {
-    for (const write of writes) await write(db);
-  });
+  if (writes.length > 0) {
+    await inTransaction(db, async () => {
+      for (const write of writes) await write(db);
+    });
+  }
+  if (!isOnboarding) await writeSecrets(vault, before, after);
 }
