@@ -1,5 +1,5 @@
 // Puts the places in the order of their ids.
-import { type Point, pointOf, WIDEST_CLUSTER_KM } from '../../src/services/places/atlasFormat';
+import { type Point, toCartesian, MAX_CLUSTER_RADIUS_KM } from '../../src/services/places/atlasFormat';
 import type { Entry } from './sources';
 
 const LARGEST_CLUSTER = 24;
@@ -12,7 +12,7 @@ export interface Cluster {
 }
 
 /** Neighbouring places that have something in common, and one of them. */
-export interface Run {
+export interface PlaceRange {
   first: number;
   last: number;
   sample: Entry;
@@ -23,10 +23,10 @@ interface Located {
   point: Point;
 }
 
-export const areaOf = ({ county, timezone }: Entry): string => `${county}.${timezone}`;
+export const getAreaCode = ({ county, timezone }: Entry): string => `${county}.${timezone}`;
 
-export function runsOf(places: Entry[], label: (place: Entry) => string): Run[] {
-  const runs = new Map<string, Run>();
+export function groupIntoRanges(places: Entry[], label: (place: Entry) => string): PlaceRange[] {
+  const runs = new Map<string, PlaceRange>();
   places.forEach((place, id) => {
     const run = runs.get(label(place));
     if (run) run.last = id;
@@ -44,7 +44,7 @@ function sortAlongWidestAxis(towns: Located[]): void {
   towns.sort((a, b) => a.point[axis] - b.point[axis]);
 }
 
-export function layOut(entries: Entry[]): { places: Entry[]; clusters: Cluster[] } {
+export function orderPlaces(entries: Entry[]): { places: Entry[]; clusters: Cluster[] } {
   const places: Entry[] = [];
   const clusters: Cluster[] = [];
 
@@ -57,7 +57,7 @@ export function layOut(entries: Entry[]): { places: Entry[]; clusters: Cluster[]
     const centre = middle.point.map(Math.round) as Point;
     const gaps = towns.map(({ point: [x, y, z] }) => Math.hypot(x - centre[0], y - centre[1], z - centre[2]));
     const radiusKm = Math.ceil(Math.max(...gaps));
-    if (towns.length > LARGEST_CLUSTER || radiusKm > WIDEST_CLUSTER_KM) {
+    if (towns.length > LARGEST_CLUSTER || radiusKm > MAX_CLUSTER_RADIUS_KM) {
       addTowns(towns.slice(0, half));
       addTowns(towns.slice(half));
     } else {
@@ -66,10 +66,12 @@ export function layOut(entries: Entry[]): { places: Entry[]; clusters: Cluster[]
     }
   }
 
-  const areas = new Map<string, Entry[]>([...new Set(entries.map(areaOf))].sort().map((area) => [area, []]));
-  for (const entry of entries) areas.get(areaOf(entry))?.push(entry);
+  const areas = new Map<string, Entry[]>(
+    [...new Set(entries.map(getAreaCode))].sort().map((area) => [area, []]),
+  );
+  for (const entry of entries) areas.get(getAreaCode(entry))?.push(entry);
   for (const members of areas.values()) {
-    addTowns(members.filter(({ geoname }) => geoname).map((town) => ({ town, point: pointOf(town) })));
+    addTowns(members.filter(({ geoname }) => geoname).map((town) => ({ town, point: toCartesian(town) })));
     places.push(...members.filter(({ geoname }) => !geoname));
   }
   return { places, clusters };

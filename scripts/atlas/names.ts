@@ -1,67 +1,87 @@
-// Chooses the keys that find each place.
-import { wordsOf } from '../../src/engine/placeNames/fold';
-import { type NameKind, computeNameScores } from '../../src/engine/placeNames/scores';
-import { initialsOf, laterKeysOf, shortFormsOf, spellingsOf } from '../../src/engine/placeNames/spellings';
-import { MIN_PROMINENCE_ALL_SCRIPTS, getAlternateKeys, getScriptPattern } from './alternateNames';
+// Builds the name index: the keys that match each place, with their scores.
+import editDistance from 'damerau-levenshtein';
+import { tokenizeText } from '../../src/engine/placeNames/fold';
+import { computeNameScores, type NameKind } from '../../src/engine/placeNames/scores';
+import {
+  getInitials,
+  getShortForms,
+  getSpellingKeys,
+  getSuffixKeys,
+  splitBilingualName,
+} from '../../src/engine/placeNames/spellings';
+import { getAlternateKeys, getScriptPattern } from './alternateNames';
 import type { Region } from './regions';
 import type { Entry } from './sources';
 
-export type NameRow = [key: string, place: number, whole: number, partial: number];
+type NameRow = [key: string, place: number, whole: number, partial: number];
 
-const TOWNS_FOR = { country: 5, region: 2, county: 2 };
-const COGNATE_LETTERS = 3;
+/** How many of a region's most prominent towns its name matches. */
+const PRINCIPAL_TOWN_COUNT = { country: 5, region: 2, county: 2 };
+const MIN_COGNATE_PROMINENCE = 58;
+const COGNATE_PREFIX_LENGTH = 3;
+const MIN_COGNATE_SIMILARITY = 0.7;
 
-/** Each key of a place, as the best kind of name that gives it. */
-function keysOf(
-  { geoname, name, country, prominence }: Entry,
-  others: string[],
-  leads: Region[],
-): Map<string, NameKind> {
+function isCognate(key: string, ownKey: string): boolean {
+  return (
+    key.startsWith(ownKey.slice(0, COGNATE_PREFIX_LENGTH)) ||
+    (key[0] === ownKey[0] && editDistance(key, ownKey).similarity >= MIN_COGNATE_SIMILARITY)
+  );
+}
+
+/** Maps each key of `place` to the highest-scoring kind of name that produces it. */
+function classifyKeys(place: Entry, alternateKeys: string[], regions: Region[]): Map<string, NameKind> {
+  const { geoname, name, aliases, country, prominence } = place;
   const kinds = new Map<string, NameKind>();
-  const add = (kind: NameKind, keys: string[]): void => {
+  const addKeys = (kind: NameKind, keys: string[]): void => {
     for (const key of keys) if (key && !kinds.has(key)) kinds.set(key, kind);
   };
-  const words = wordsOf(name);
-  const initials = initialsOf(words);
-  const own = words.join('');
-  const startsAlike = (key: string): boolean => key.startsWith(own.slice(0, COGNATE_LETTERS));
+  const words = tokenizeText(name);
+  const initials = getInitials(words);
+  const ownKey = words.join('');
 
-  add(geoname ? 'own' : 'island', [own]);
-  add('respelled', spellingsOf(name));
-  add('short', shortFormsOf(name).flatMap(spellingsOf));
-  if (others.includes(initials)) add('initials', [initials]);
-  if (prominence >= MIN_PROMINENCE_ALL_SCRIPTS) add('cognate', others.filter(startsAlike));
-  add('other', others);
-  for (const { level, names } of leads) {
-    // A code only means a place after a name.
-    if (level === 'country') add('country', names.filter((text) => text !== country).flatMap(spellingsOf));
-    else add('region', names.filter((text) => !/^[A-Z]{2}$/.test(text)).flatMap(spellingsOf));
+  addKeys(geoname ? 'own' : 'destination', [ownKey]);
+  addKeys('alias', aliases.flatMap(getSpellingKeys));
+  addKeys('respelled', [name, ...splitBilingualName(name)].flatMap(getSpellingKeys));
+  addKeys('short', getShortForms(name).flatMap(getSpellingKeys));
+  if (alternateKeys.includes(initials)) addKeys('initials', [initials]);
+  if (prominence >= MIN_COGNATE_PROMINENCE) {
+    addKeys(
+      'cognate',
+      alternateKeys.filter((key) => isCognate(key, ownKey)),
+    );
   }
-  add('laterWord', laterKeysOf(name));
+  addKeys('alternate', alternateKeys);
+  for (const { level, names } of regions) {
+    // Two-letter codes are valid only as qualifiers after a name.
+    if (level === 'country')
+      addKeys('country', names.filter((text) => text !== country).flatMap(getSpellingKeys));
+    else addKeys('region', names.filter((text) => !/^[A-Z]{2}$/.test(text)).flatMap(getSpellingKeys));
+  }
+  addKeys('suffix', getSuffixKeys(name));
   return kinds;
 }
 
-/** The regions whose name alone brings up a town, because it is one of their best known. */
-function regionsLedBy(places: Entry[], regions: Region[]): Map<Entry, Region[]> {
-  const led = new Map<Entry, Region[]>();
+function groupRegionsByPrincipalTown(places: Entry[], regions: Region[]): Map<Entry, Region[]> {
+  const regionsByTown = new Map<Entry, Region[]>();
   for (const region of regions) {
-    const leaders = places
+    const principalTowns = places
       .slice(region.first, region.last + 1)
       .filter(({ geoname, radiusKm }) => geoname && radiusKm > 0)
       .sort((a, b) => b.prominence - a.prominence)
-      .slice(0, TOWNS_FOR[region.level]);
-    for (const town of leaders) led.set(town, [...(led.get(town) ?? []), region]);
+      .slice(0, PRINCIPAL_TOWN_COUNT[region.level]);
+    for (const town of principalTowns) regionsByTown.set(town, [...(regionsByTown.get(town) ?? []), region]);
   }
-  return led;
+  return regionsByTown;
 }
 
-export function nameRows(places: Entry[], regions: Region[]): NameRow[] {
-  const led = regionsLedBy(places, regions);
+export function buildNameRows(places: Entry[], regions: Region[]): NameRow[] {
+  const regionsByTown = groupRegionsByPrincipalTown(places, regions);
   const rows: NameRow[] = [];
   for (const { first, last, sample } of regions.filter(({ level }) => level === 'country')) {
     const script = getScriptPattern(sample.country);
     places.slice(first, last + 1).forEach((place, index) => {
-      for (const [key, kind] of keysOf(place, getAlternateKeys(place, script), led.get(place) ?? [])) {
+      const kinds = classifyKeys(place, getAlternateKeys(place, script), regionsByTown.get(place) ?? []);
+      for (const [key, kind] of kinds) {
         const { whole, partial } = computeNameScores(key, kind, place.prominence);
         rows.push([key, first + index, whole, partial]);
       }

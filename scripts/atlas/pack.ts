@@ -1,30 +1,31 @@
 import { readFileSync } from 'node:fs';
+import type { Database } from 'sql.js';
 import { openSqlJs } from '../../dev/standins/sqlJs';
 import { COUNTRY_CODE_PENALTY } from '../../src/engine/placeNames/scores';
-import { laterKeysOf, spellingsOf } from '../../src/engine/placeNames/spellings';
-import type { SqlConnection, SqlValue } from '../../src/services/contracts';
+import { getSuffixKeys, getSpellingKeys } from '../../src/engine/placeNames/spellings';
+import type { SqlValue } from '../../src/services/contracts';
 import { RADIUS_STEPS_PER_KM, STEPS_PER_DEGREE } from '../../src/services/places/atlasFormat';
 import { addTerrain } from '../forecast/terrainTable';
-import { areaOf, layOut, runsOf } from './layout';
-import { nameRows } from './names';
+import { addDestinations } from './destinations';
+import { getAreaCode, orderPlaces, groupIntoRanges } from './layout';
+import { buildNameRows } from './names';
 import { SCHEMA_FILE } from './paths';
-import { countryName, divisionName, regionsOf } from './regions';
-import { readTowns, withIslands } from './sources';
+import { getCountryName, getDivisionName, buildRegions } from './regions';
+import { readTowns } from './sources';
 
-const ROWS_PER_INSERT = 20_000;
-
-/** Repeats are dropped: a region and its only county can share a name. */
-async function insert(db: SqlConnection, table: string, rows: SqlValue[][]): Promise<void> {
-  const columns = rows[0]?.map((_, index) => `value ->> ${index}`).join();
-  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
-    const batch = JSON.stringify(rows.slice(from, from + ROWS_PER_INSERT));
-    await db.rows(`INSERT OR IGNORE INTO ${table} SELECT ${columns} FROM json_each(?)`, [batch]);
-  }
+/** Duplicates are ignored: a region and its only county can share a name. */
+function insertRows(database: Database, table: string, rows: SqlValue[][]): void {
+  const placeholders = rows[0]?.map(() => '?').join();
+  const statement = database.prepare(`INSERT OR IGNORE INTO ${table} VALUES (${placeholders})`);
+  database.run('BEGIN');
+  for (const row of rows) statement.run(row);
+  database.run('COMMIT');
+  statement.free();
 }
 
-function placeTables(): Record<string, SqlValue[][]> {
-  const { places, clusters } = layOut(withIslands(readTowns()));
-  const regions = regionsOf(places);
+function buildTables(): Record<string, SqlValue[][]> {
+  const { places, clusters } = orderPlaces(addDestinations(readTowns()));
+  const regions = buildRegions(places);
   return {
     places: places.map(({ geoname, name, lat, lon, elevationM, radiusKm }, id) => [
       id,
@@ -35,15 +36,15 @@ function placeTables(): Record<string, SqlValue[][]> {
       elevationM,
       Math.round(radiusKm * RADIUS_STEPS_PER_KM),
     ]),
-    areas: runsOf(places, areaOf).map(({ last, sample }) => [
+    areas: groupIntoRanges(places, getAreaCode).map(({ last, sample }) => [
       last,
-      divisionName(sample.region),
-      countryName(sample.country),
+      getDivisionName(sample.region),
+      getCountryName(sample.country),
       sample.timezone,
     ]),
-    names: nameRows(places, regions),
+    names: buildNameRows(places, regions),
     regions: regions.flatMap(({ names, first, last, level }) => {
-      const keys = new Set([...names.flatMap(spellingsOf), ...names.slice(0, 1).flatMap(laterKeysOf)]);
+      const keys = new Set([...names.flatMap(getSpellingKeys), ...names.slice(0, 1).flatMap(getSuffixKeys)]);
       return [...keys].map((key) => [
         key,
         first,
@@ -60,7 +61,7 @@ export async function packAtlas(): Promise<Uint8Array> {
   const db = await openSqlJs();
   await db.exec('PRAGMA journal_mode = OFF; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -65536');
   await db.exec(readFileSync(SCHEMA_FILE, 'utf8'));
-  for (const [table, rows] of Object.entries(placeTables())) await insert(db, table, rows);
+  for (const [table, rows] of Object.entries(buildTables())) insertRows(db.database, table, rows);
   await addTerrain(db);
   await db.exec('VACUUM');
   return db.database.export();

@@ -1,10 +1,10 @@
 // Countries, regions and counties: what each is called, and which places it holds.
 import { readFileSync } from 'node:fs';
-import { type Run, runsOf } from './layout';
+import { type PlaceRange, groupIntoRanges } from './layout';
 import { COUNTIES_FILE, REGIONS_FILE } from './paths';
-import { aliasesOf, type Entry } from './sources';
+import { getAliases, type Entry } from './sources';
 
-export interface Region extends Run {
+export interface Region extends PlaceRange {
   level: 'country' | 'region' | 'county';
   names: string[];
 }
@@ -28,33 +28,34 @@ const divisionNames = new Map(
     .map(({ code, name }) => [code, name]),
 );
 
-const namerIn = (language: string): Intl.DisplayNames =>
+const createDisplayNames = (language: string): Intl.DisplayNames =>
   new Intl.DisplayNames([language, 'en'], { type: 'region' });
-const english = namerIn('en');
-const wideNamers = WIDE_LANGUAGES.map(namerIn);
+const english = createDisplayNames('en');
+const wideNamers = WIDE_LANGUAGES.map(createDisplayNames);
 
-export const countryName = (code: string): string => PLAIN_COUNTRY_NAMES[code] ?? english.of(code) ?? code;
-export const divisionName = (code: string): string => divisionNames.get(code) ?? '';
-export const mainLocaleOf = (country: string): Intl.Locale => new Intl.Locale(`und-${country}`).maximize();
+export const getCountryName = (code: string): string => PLAIN_COUNTRY_NAMES[code] ?? english.of(code) ?? code;
+export const getDivisionName = (code: string): string => divisionNames.get(code) ?? '';
+export const getPrimaryLocale = (country: string): Intl.Locale =>
+  new Intl.Locale(`und-${country}`).maximize();
 
-function namesOfCountry(code: string): string[] {
-  const translations = [...wideNamers, namerIn(mainLocaleOf(code).language)].map(
+function getCountryNames(code: string): string[] {
+  const translations = [...wideNamers, createDisplayNames(getPrimaryLocale(code).language)].map(
     (namer) => namer.of(code) ?? '',
   );
-  return [countryName(code), countryName(code).replace('&', 'and'), code, ...translations];
+  return [getCountryName(code), getCountryName(code).replace('&', 'and'), code, ...translations];
 }
 
-function namesOfDivision(code: string): string[] {
+function getDivisionNames(code: string): string[] {
   const postalCode = /\.([A-Z]{2,3})$/.exec(code)?.[1] ?? '';
-  return [divisionName(code), divisionName(code).replace(TITLE, ''), postalCode];
+  return [getDivisionName(code), getDivisionName(code).replace(TITLE, ''), postalCode];
 }
 
-export function regionsOf(places: Entry[]): Region[] {
+export function buildRegions(places: Entry[]): Region[] {
   return (['country', 'region', 'county'] as const).flatMap((level) =>
-    runsOf(places, (place) => place[level]).map((run) => {
+    groupIntoRanges(places, (place) => place[level]).map((run) => {
       const code = run.sample[level];
-      const names = level === 'country' ? namesOfCountry(code) : namesOfDivision(code);
-      return { ...run, level, names: [...new Set([...names, ...aliasesOf(code)])].filter(Boolean) };
+      const names = level === 'country' ? getCountryNames(code) : getDivisionNames(code);
+      return { ...run, level, names: [...new Set([...names, ...getAliases(code)])].filter(Boolean) };
     }),
   );
 }

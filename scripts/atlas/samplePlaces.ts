@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { openAtlasFile } from '../../dev/standins/atlasFile';
-import { JOIN_AREA, PLACE_COLUMNS, placeFrom } from '../../src/services/places/atlasFormat';
+import { JOIN_AREA, PLACE_COLUMNS, parsePlaceRow } from '../../src/services/places/atlasFormat';
 import type { PlaceMatch } from '../../src/types';
 
 const SEED = 2027;
@@ -15,5 +15,5 @@ export async function getSamplePlaces(sampleSize = DEFAULT_SAMPLE_SIZE): Promise
     `SELECT ${PLACE_COLUMNS} FROM json_each(?) sample CROSS JOIN places p ON p.id = sample.value ${JOIN_AREA}`,
     [JSON.stringify(ids)],
   );
-  return rows.map(placeFrom);
+  return rows.map(parsePlaceRow);
 }

@@ -3,7 +3,7 @@ PRAGMA page_size = 8192;
 -- Numbered by country, region, county, zone and cluster, so that each of those is a range of ids.
 CREATE TABLE places (
   id INTEGER PRIMARY KEY,
-  geoname INTEGER, -- null for an island
+  geoname INTEGER, -- null for an island or other destination
   name TEXT NOT NULL,
   lat INTEGER NOT NULL,
   lon INTEGER NOT NULL,

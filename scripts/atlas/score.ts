@@ -1,6 +1,6 @@
 // Prints the search's recall on seeded random places, and its latency in Node.
 import { openAtlasFile } from '../../dev/standins/atlasFile';
-import { keyOf, wordsOf } from '../../src/engine/placeNames/fold';
+import { toSearchKey, tokenizeText } from '../../src/engine/placeNames/fold';
 import { createPlaceSearch } from '../../src/services/places/placeSearch';
 import type { PlaceMatch } from '../../src/types';
 import { getSamplePlaces } from './samplePlaces';
@@ -14,10 +14,10 @@ function transposeLetters(key: string, seed: number): string {
 }
 
 const QUERY_FORMATS: Record<string, (place: PlaceMatch, index: number) => string> = {
-  'name, no accents': ({ name }) => wordsOf(name).join(' '),
+  'name, no accents': ({ name }) => tokenizeText(name).join(' '),
   'name and country': ({ name, country }) => `${name} ${country}`,
   'name, region': ({ name, region }) => `${name}, ${region}`,
-  'two letters transposed': ({ name }, index) => transposeLetters(keyOf(name), index),
+  'two letters transposed': ({ name }, index) => transposeLetters(toSearchKey(name), index),
 };
 
 async function printRecall(): Promise<void> {
@@ -29,7 +29,7 @@ async function printRecall(): Promise<void> {
     for (const [index, place] of places.entries()) {
       const results = await search.find(formatQuery(place, index));
       if (results.some(({ key }) => key === place.key)) listedCount += 1;
-      if (keyOf(results[0]?.name ?? '') === keyOf(place.name)) firstCount += 1;
+      if (toSearchKey(results[0]?.name ?? '') === toSearchKey(place.name)) firstCount += 1;
     }
     console.log(
       `${label}: listed ${formatPercent(listedCount)}, same name first ${formatPercent(firstCount)}`,

@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { openAtlasFile } from '../../dev/standins/atlasFile';
 import { getSamplePlaces } from '../../scripts/atlas/samplePlaces';
-import { LONGEST_QUERY, MOST_RESULTS } from '../../src/engine/placeNames/limits';
+import { LONGEST_QUERY, MAX_RESULTS } from '../../src/engine/placeNames/limits';
 import { createPlaceSearch } from '../../src/services/places/placeSearch';
 
 const { find } = createPlaceSearch(openAtlasFile);
 
-/** By kind: how the first result's "name, region, country" starts, and the queries that must give it. */
-const FIRST_RESULTS = {
+/** By category: the expected prefix of the first result's "name, region, country", and its queries. */
+const EXPECTED_FIRST_RESULTS = {
   'case and accents': {
     'Tromsø,': ['tromso', 'TROMSØ', 'tromsoe'],
     'Łódź,': ['lodz'],
@@ -23,7 +23,40 @@ const FIRST_RESULTS = {
     'Genève,': ['geneva', 'genf'],
     'Köln,': ['cologne'],
     'Mumbai,': ['bombay'],
-    'Los Angeles, California': ['LA'],
+    'Luzern,': ['lucerne'],
+    'Donostia / San Sebastián,': ['donostia', 'san sebastian'],
+  },
+  'initials and aliases': {
+    'Los Angeles, California': ['LA', 'L.A.'],
+    'New York City,': ['NYC', 'NY'],
+    'Washington, District of Columbia': ['DC', 'Washington DC', 'Washington, D.C.'],
+    'Kuala Lumpur,': ['KL'],
+  },
+  'Unicode variants': {
+    'Tokyo,': ['Ｔｏｋｙｏ', 'To\u200bkyo', '\u202aTokyo\u202c'],
+    'Paris, Texas': ['ｐａｒｉｓ，ＴＸ', 'Paris\u00a0TX', 'Paris\u3000TX'],
+    'London, England': ['ﾛﾝﾄﾞﾝ', 'ろんどん'],
+    'Seoul,': ['서울'.normalize('NFD')],
+    'Winston-Salem,': ['Winston\u2013Salem'],
+  },
+  'a region or country before the name': {
+    'Barcelona, Catalonia': ['spain barcelona', 'spain barc'],
+    'Tokyo,': ['日本 東京'],
+    'Beijing,': ['中国北京'],
+    'Shenzhen,': ['广东省深圳市'],
+  },
+  'addresses and extra words': {
+    'Austin, Texas': ['Austin, TX 78701'],
+    'London, England': ['London SW1A 1AA'],
+    'Springfield, Illinois': ['Springfield, Sangamon County, Illinois, USA'],
+    'Paris, Texas': ['paris in texas'],
+    'Kuta, Bali': ['kuta beach bali'],
+    'Santa Monica, California': ['santa monica pier'],
+  },
+  'beaches, coasts and parks': {
+    'Waikiki, Hawaii': ['waikiki', 'waikiki beach'],
+    'Costa del Sol, Andalusia': ['costa del sol'],
+    'Yellowstone, Wyoming': ['yellowstone national park'],
   },
   'other scripts': {
     'Tokyo,': ['東京'],
@@ -38,16 +71,21 @@ const FIRST_RESULTS = {
     'Saint-Tropez,': ['st tropez'],
     'St. Louis, Missouri': ['saint louis', 'st. louis', 'stlouis', 'st l'],
     'Sainte-Maxime,': ['ste maxime', 'st maxime'],
+    'St Anton am Arlberg,': ['st anton'],
     'Mount Isa,': ['mt isa'],
     'Fort Lauderdale,': ['ft lauderdale'],
     "Coeur d'Alene,": ['coeur dalene', 'Cœur d’Alene'],
     'Aix-en-Provence,': ['aix en provence'],
-    'New York City,': ['newyork', 'nyc', 'new york 🌞'],
+    'New York City,': ['newyork', 'new york 🌞'],
   },
   'a region or country after the name': {
     'Paris, Texas': ['Paris, TX', 'paris texas', 'paris tex', 'paris, te', 'Paris, Texas, USA', 'paris tx u'],
     'Newcastle, New South Wales': ['newcastle nsw', 'newcastle, australia'],
     'Newcastle upon Tyne,': ['newcastle uk'],
+    'Sydney, Nova Scotia': ['sydney ns'],
+    'Sydney, New South Wales': ['sydney nsw', 'sydney australia'],
+    'Portland, Oregon': ['Portland OR'],
+    'San Francisco, California': ['san fran ca'],
     'London, Ontario': ['london on', 'london canada'],
     'Santa Cruz, California': ['santa cruz ca'],
     'Córdoba, Andalusia': ['cordoba spain', 'cordoba españa', 'cordoba, es'],
@@ -92,7 +130,7 @@ const FIRST_RESULTS = {
   },
 };
 
-describe.each(Object.entries(FIRST_RESULTS))('%s', (_, results) => {
+describe.each(Object.entries(EXPECTED_FIRST_RESULTS))('%s', (_, results) => {
   const cases = Object.entries(results).flatMap(([label, queries]) => queries.map((query) => [query, label]));
   test.each(cases)('"%s" finds %s', async (query, label) => {
     const [{ name, region, country }] = await find(query);
@@ -100,7 +138,7 @@ describe.each(Object.entries(FIRST_RESULTS))('%s', (_, results) => {
   });
 });
 
-test('a result says where the place is', async () => {
+test('a result has its region, coordinates and time zone', async () => {
   expect((await find('zermatt'))[0]).toEqual({
     key: 'town:2657928',
     name: 'Zermatt',
@@ -136,6 +174,8 @@ test.each([
   '__',
   '"',
   "'; DROP TABLE places",
+  '12345',
+  'no such place',
   '🌞',
   '☀️🏖️',
   '™️',
@@ -146,14 +186,20 @@ test('an overlong query is refused before the atlas is opened', async () => {
   const open = vi.fn(openAtlasFile);
   await expect(createPlaceSearch(open).find('x'.repeat(LONGEST_QUERY + 1))).rejects.toThrow('at most 100');
   expect(open).not.toHaveBeenCalled();
+});
+
+test('a query of the maximum length is accepted', async () => {
   expect(await find('x'.repeat(LONGEST_QUERY))).toEqual([]);
 });
 
-test('a search that matches takes one statement', async () => {
+test.each([
+  ['st louis, mo', 1],
+  ['barcleona spain', 2],
+])('"%s" runs %d SQL statement(s)', async (query, statementCount) => {
   const atlas = await openAtlasFile();
   const rows = vi.fn(atlas.rows);
-  await createPlaceSearch(async () => ({ ...atlas, rows })).find('st louis, mo');
-  expect(rows).toHaveBeenCalledOnce();
+  await createPlaceSearch(async () => ({ ...atlas, rows })).find(query);
+  expect(rows).toHaveBeenCalledTimes(statementCount);
 });
 
 test('random places are found by their name and region', async () => {
@@ -162,7 +208,7 @@ test('random places are found by their name and region', async () => {
   }
 });
 
-test('any text gives a short list with no repeats', async () => {
+test('any text gives at most MAX_RESULTS distinct places', async () => {
   const piece = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 3 }),
     fc.string({ maxLength: 6 }),
@@ -171,7 +217,7 @@ test('any text gives a short list with no repeats', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(piece, { maxLength: 8 }), async (pieces) => {
       const keys = (await find(pieces.join(''))).map(({ key }) => key);
-      expect(keys).toEqual([...new Set(keys)].slice(0, MOST_RESULTS));
+      expect(keys).toEqual([...new Set(keys)].slice(0, MAX_RESULTS));
     }),
     { seed: 1, numRuns: 150 },
   );

@@ -2,4 +2,4 @@
 export const SHORTEST_QUERY = 2;
 /** A longer query is refused. */
 export const LONGEST_QUERY = 100;
-export const MOST_RESULTS = 15;
+export const MAX_RESULTS = 15;

@@ -1,4 +1,4 @@
-// What a person would call the spot where they stand.
+// Reverse geocoding: chooses the name and time zone of a position from the towns around it.
 import type { Coordinates, PlaceMatch } from '../../types';
 
 export interface Neighbour {
@@ -9,53 +9,64 @@ export interface Neighbour {
 }
 
 /** No town spreads further. */
-export const WIDEST_TOWN_KM = 20;
+export const MAX_TOWN_RADIUS_KM = 20;
 
 const PEOPLE_PER_KM2 = 8000;
 /** A fix is only good to about this, so being closer still to a centre counts for little. */
-const FIX_KM = 1;
+const FIX_ACCURACY_KM = 1;
+const CITY_CENTRE_KM = 4;
 const IN_TOWN_KM = 15;
 const NEAR_TOWN_KM = 100;
 /** Beyond this from every town there is only sea and ice. */
 const TOWN_ZONE_KM = 800;
 
-export function radiusKmOf(population: number): number {
-  return Math.min(WIDEST_TOWN_KM, Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI));
+export function estimateRadiusKm(population: number): number {
+  return Math.min(MAX_TOWN_RADIUS_KM, Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI));
 }
 
-const covers = ({ distanceKm, radiusKm }: Neighbour): boolean => distanceKm < radiusKm;
-const remoteness = ({ distanceKm, radiusKm }: Neighbour): number => (distanceKm + FIX_KM) / radiusKm;
+const coversPosition = ({ distanceKm, radiusKm }: Neighbour): boolean => distanceKm < radiusKm;
+const getRelativeDistance = ({ distanceKm, radiusKm }: Neighbour): number =>
+  (distanceKm + FIX_ACCURACY_KM) / radiusKm;
 
-/** A city never reaches over a border or into another zone, nor into a town of another region. */
-function mayAbsorb({ place: city }: Neighbour, closest: Neighbour): boolean {
+/**
+ * Whether `city` may name the position in place of the `closest` town. It may not across a country or zone
+ * border, except close to its own centre and outside that town: much of central Rome is closest to
+ * Vatican City.
+ */
+function canAbsorbTown(city: Neighbour, closest: Neighbour): boolean {
   const { country, timezone, region } = closest.place;
-  return (
-    city.country === country && city.timezone === timezone && (city.region === region || !covers(closest))
-  );
+  if (city.place.country !== country || city.place.timezone !== timezone) {
+    return city.distanceKm < CITY_CENTRE_KM && closest.distanceKm > closest.radiusKm + FIX_ACCURACY_KM;
+  }
+  return city.place.region === region || !coversPosition(closest);
 }
 
-/** Ships' time. The sign of an Etc zone is the reverse of its offset. */
-function nauticalZone(lon: number): string {
+/** The sign of an Etc zone is the reverse of its offset. */
+function getNauticalZone(lon: number): string {
   const hours = Math.round(lon / 15);
   return hours === 0 ? 'Etc/GMT' : `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
 }
 
-function degrees(value: number, positive: string, negative: string): string {
+function formatDegrees(value: number, positive: string, negative: string): string {
   const tenths = Math.round(value * 10);
   return `${(Math.abs(tenths) / 10).toFixed(1)}°${tenths < 0 ? negative : positive}`;
 }
 
-/** `around` holds every town within `WIDEST_TOWN_KM`, and `closest` is the closest of all. */
-export function localityAt(spot: Coordinates, closest: Neighbour, around: readonly Neighbour[]): PlaceMatch {
+/** `around` holds every town within `MAX_TOWN_RADIUS_KM`, and `closest` is the closest of all. */
+export function describePosition(
+  position: Coordinates,
+  closest: Neighbour,
+  around: readonly Neighbour[],
+): PlaceMatch {
   const [town = closest] = around
-    .filter((city) => covers(city) && mayAbsorb(city, closest))
-    .sort((a, b) => remoteness(a) - remoteness(b));
+    .filter((city) => coversPosition(city) && canAbsorbTown(city, closest))
+    .sort((a, b) => getRelativeDistance(a) - getRelativeDistance(b));
   const { place, distanceKm, radiusKm } = town;
-  if (distanceKm <= radiusKm + IN_TOWN_KM) return { ...place, ...spot };
+  if (distanceKm <= radiusKm + IN_TOWN_KM) return { ...place, ...position };
   if (distanceKm <= NEAR_TOWN_KM)
-    return { ...place, ...spot, key: `near:${place.key}`, name: `Near ${place.name}` };
+    return { ...place, ...position, key: `near:${place.key}`, name: `Near ${place.name}` };
 
-  const name = `${degrees(spot.lat, 'N', 'S')} ${degrees(spot.lon, 'E', 'W')}`;
-  const timezone = distanceKm <= TOWN_ZONE_KM ? place.timezone : nauticalZone(spot.lon);
-  return { ...spot, key: `spot:${name}`, name, region: '', country: '', timezone };
+  const name = `${formatDegrees(position.lat, 'N', 'S')} ${formatDegrees(position.lon, 'E', 'W')}`;
+  const timezone = distanceKm <= TOWN_ZONE_KM ? place.timezone : getNauticalZone(position.lon);
+  return { ...position, key: `spot:${name}`, name, region: '', country: '', timezone };
 }

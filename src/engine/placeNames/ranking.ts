@@ -1,9 +1,9 @@
-// Weighs what keys leave out: the spaces and accents that were typed, and whether the match can be seen.
-// Figures are in the points of scores.ts.
+// Adjusts scores for what search keys omit: word boundaries, accents, and whether the displayed name matched.
+// Bonuses and penalties are in the points of scores.ts.
 import type { PlaceMatch } from '../../types';
-import { wordsOf } from './fold';
-import { MOST_RESULTS } from './limits';
-import { initialsOf, spellOut } from './spellings';
+import { tokenizeText } from './fold';
+import { MAX_RESULTS } from './limits';
+import { expandAbbreviations, getInitials, splitBilingualName } from './spellings';
 
 export interface Candidate {
   place: PlaceMatch;
@@ -11,37 +11,48 @@ export interface Candidate {
 }
 
 const SAME_NAME_BONUS = 5;
-const SAME_WORDS_BONUS = 14;
+const SAME_WORDS_BONUS = 22;
 const SAME_ACCENTS_BONUS = 10;
-const UNSEEN_START_PENALTY = 12;
-/** A place that matched by a name that is not shown looks like a mistake when it is this far behind. */
-const UNSEEN_CUT_OFF = 32;
+/** For a short prefix that does not start the displayed name. */
+const INDIRECT_PREFIX_PENALTY = 14;
+/** A match on a name that is not displayed is dropped this far below the best visible match. */
+const MAX_HIDDEN_MATCH_DEFICIT = 32;
 
-export function rank(candidates: readonly Candidate[], query: string): PlaceMatch[] {
-  const typed = wordsOf(query);
-  const key = typed.join('');
-  const phrase = spellOut(typed).join(' ');
-  const literal = query.normalize('NFC').toLowerCase();
-  const hasAccents = /[\u00df-\u024f\u1e00-\u1eff]/.test(literal);
-  const isBarelyBegun = /^[a-z]{2,3}$/.test(key);
+const ACCENTED_LETTER = /[\u00df-\u024f\u1e00-\u1eff]/;
+const SHORT_PREFIX = /^[a-z]{2,3}$/;
+
+const toPhrase = (text: string): string => expandAbbreviations(tokenizeText(text)).join(' ');
+
+export function rankCandidates(candidates: readonly Candidate[], text: string): PlaceMatch[] {
+  const queryWords = tokenizeText(text);
+  const queryKey = queryWords.join('');
+  const queryPhrase = toPhrase(text);
+  const literalQuery = text.normalize('NFC').toLowerCase();
+  const hasAccents = ACCENTED_LETTER.test(literalQuery);
+  const isShortPrefix = SHORT_PREFIX.test(queryKey);
 
   const ranked = candidates
     .map(({ place, score }) => {
-      const words = wordsOf(place.name);
-      const own = words.join('');
-      const ownPhrase = spellOut(words).join(' ');
-      const hasSameWords = typed.length > 1 && ownPhrase.startsWith(phrase);
-      const isSeen = hasSameWords || own.includes(key) || key.startsWith(own) || initialsOf(words) === key;
-      const likeness =
-        (ownPhrase === phrase && !isBarelyBegun ? SAME_NAME_BONUS : 0) +
+      const nameWords = tokenizeText(place.name);
+      const nameKey = nameWords.join('');
+      const namePhrases = [place.name, ...splitBilingualName(place.name)].map(toPhrase);
+      const hasSameWords =
+        queryWords.length > 1 && namePhrases.some((phrase) => phrase.startsWith(queryPhrase));
+      const matchesStart =
+        hasSameWords || nameKey.startsWith(queryKey) || getInitials(nameWords) === queryKey;
+      const isVisible = matchesStart || nameKey.includes(queryKey) || queryKey.startsWith(nameKey);
+      const adjustment =
+        (namePhrases.includes(queryPhrase) && !isShortPrefix ? SAME_NAME_BONUS : 0) +
         (hasSameWords ? SAME_WORDS_BONUS : 0) +
-        (hasAccents && place.name.toLowerCase().startsWith(literal) ? SAME_ACCENTS_BONUS : 0) -
-        (isBarelyBegun && !isSeen ? UNSEEN_START_PENALTY : 0);
-      return { place, isSeen, score: score + likeness };
+        (hasAccents && place.name.toLowerCase().startsWith(literalQuery) ? SAME_ACCENTS_BONUS : 0) -
+        (isShortPrefix && !matchesStart ? INDIRECT_PREFIX_PENALTY : 0);
+      return { place, isVisible, score: score + adjustment };
     })
     .sort((a, b) => b.score - a.score);
 
-  const floor = (ranked.find(({ isSeen }) => isSeen)?.score ?? -Infinity) - UNSEEN_CUT_OFF;
-  const kept = ranked.filter(({ isSeen, score }) => isSeen || score >= floor);
-  return [...new Map(kept.map(({ place }) => [place.key, place])).values()].slice(0, MOST_RESULTS);
+  const bestVisibleScore = ranked.find(({ isVisible }) => isVisible)?.score ?? -Infinity;
+  return ranked
+    .filter(({ isVisible, score }) => isVisible || score >= bestVisibleScore - MAX_HIDDEN_MATCH_DEFICIT)
+    .slice(0, MAX_RESULTS)
+    .map(({ place }) => place);
 }

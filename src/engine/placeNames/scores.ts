@@ -1,16 +1,17 @@
-// What a name is worth, as stored in the atlas. Ten points are worth a tenfold population.
+// The match scores stored in the atlas. Ten points correspond to a tenfold population.
 
-/** What each kind of name adds to its place's prominence, when typed in whole and in part. */
+/** Offsets from a place's prominence by kind of name, for a whole match and for a prefix match. */
 const NAME_KINDS = {
-  island: { whole: 8, partial: 0 },
+  destination: { whole: 8, partial: -5 },
+  alias: { whole: 8, partial: -14 },
   own: { whole: 0, partial: 0 },
   respelled: { whole: -1, partial: -8 },
   short: { whole: -6, partial: -14 },
   initials: { whole: 8, partial: -40 },
-  /** A well-known place's other name that starts like its own: Roma, München. */
+  /** An alternate name that resembles a prominent place's own: Roma, München, Lucerne. */
   cognate: { whole: -9, partial: -14 },
-  other: { whole: -20, partial: -22 },
-  laterWord: { whole: -22, partial: -18 },
+  alternate: { whole: -20, partial: -22 },
+  suffix: { whole: -22, partial: -18 },
   country: { whole: -12, partial: -24 },
   region: { whole: -18, partial: -30 },
 };
@@ -27,15 +28,15 @@ export interface ProminenceFactors {
   /** How many other names GeoNames lists. A resort has far more than its size would give it. */
   nameCount: number;
   isCapital: boolean;
-  /** A part of a city, or a place that is no more. */
+  /** A city district, or an abandoned or historical place. */
   isSection: boolean;
 }
 
-/** An island is as well known as a city, however small its town. */
-export const ISLAND_PROMINENCE = 63;
-/** "santa cruz ca" is in California before it is in the Canaries. */
-export const HALF_TYPED_REGION_PENALTY = 14;
-/** And "richmond ca" is in California before it is in Canada. */
+/** The minimum prominence of an island or resort, regardless of its town's population. */
+export const DESTINATION_PROMINENCE = 63;
+/** Ranks Nova Scotia (NS) above New South Wales (NSW) for "sydney ns". */
+export const PARTIAL_REGION_PENALTY = 30;
+/** Ranks California above Canada for "richmond ca". */
 export const COUNTRY_CODE_PENALTY = 8;
 
 const MIN_POPULATION = 200;

@@ -1,7 +1,7 @@
 // The ways in which people write one and the same name.
-import { keyOf, wordsOf } from './fold';
+import { toSearchKey, tokenizeText } from './fold';
 
-const SPELLED_OUT = new Map(
+const ABBREVIATIONS = new Map(
   Object.entries({
     st: 'saint',
     sankt: 'saint',
@@ -21,7 +21,7 @@ const SPELLED_OUT = new Map(
   }),
 );
 
-const ALSO_WRITTEN = new Map(
+const WORD_VARIANTS = new Map(
   Object.entries({
     st: ['saint'],
     saint: ['st'],
@@ -47,55 +47,51 @@ const DIGRAPHS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe
 const TAIL =
   /[ -](?:upon|on|by|under|am|an|im|in|bei|ob|auf|aan|sur|en|les|de|del|di|da|do|dos|das|sul|nad|na)[ -].*| ?[(/,].*| (?:City|Town|Beach|Islands?)$/;
 const ARTICLE = /^(?:The|Isles? of|Koh?|El|La|Las|Le|Les|Los|A[dlnrstz]?|Ash)[ -]/;
-const SHORTEST_LATER_WORD = 4;
+const MIN_SUFFIX_WORD_LENGTH = 4;
 
 /** Nobody looks for a place by one of these words alone. */
-const COMMON_ENDINGS = new Set(
+const GENERIC_SUFFIXES = new Set(
   'city town village township county district province region island islands park heights seccion'.split(' '),
 );
 
-const DESCRIPTIONS = new Set(
-  'the beach island islands isle isla of lake city town coast downtown'.split(' '),
-);
-
-/** "lake como" as "como". */
-export function withoutDescriptions(words: readonly string[]): string[] {
-  return words.filter((word) => !DESCRIPTIONS.has(word));
-}
-
 /** "st kilda" as "saint kilda". The last word stays, since it may be half typed. */
-export function spellOut(words: readonly string[]): string[] {
-  return words.map((word, index) => (index < words.length - 1 && SPELLED_OUT.get(word)) || word);
+export function expandAbbreviations(words: readonly string[]): string[] {
+  return words.map((word, index) => (index < words.length - 1 && ABBREVIATIONS.get(word)) || word);
 }
 
 /** The name's key, then its keys with ü as ue, Saint as St, and so on. */
-export function spellingsOf(name: string): string[] {
-  const words = wordsOf(name);
+export function getSpellingKeys(name: string): string[] {
+  const words = tokenizeText(name);
   const keys = [words.join('')];
   const lowerCase = name.toLowerCase();
   const withDigraphs = lowerCase.replace(/[äöüøå]/g, (letter) => DIGRAPHS[letter] ?? letter);
-  if (withDigraphs !== lowerCase) keys.push(keyOf(withDigraphs));
+  if (withDigraphs !== lowerCase) keys.push(toSearchKey(withDigraphs));
   words.slice(0, -1).forEach((word, at) => {
-    for (const other of ALSO_WRITTEN.get(word) ?? []) {
+    for (const other of WORD_VARIANTS.get(word) ?? []) {
       keys.push(words.map((kept, index) => (index === at ? other : kept)).join(''));
     }
   });
   return keys;
 }
 
-export function initialsOf(words: readonly string[]): string {
+export function getInitials(words: readonly string[]): string {
   return words.map((word) => word[0]).join('');
 }
 
+/** Returns each part of a bilingual `name`, such as "Donostia / San Sebastián". */
+export function splitBilingualName(name: string): string[] {
+  return name.includes('/') ? name.split('/') : [];
+}
+
 /** The name without its tail, and without its article. */
-export function shortFormsOf(name: string): string[] {
+export function getShortForms(name: string): string[] {
   return [name.replace(TAIL, ''), name.replace(ARTICLE, '')].filter((form) => form !== name);
 }
 
 /** The keys that start at each later word: "janeiro" for Rio de Janeiro. */
-export function laterKeysOf(name: string): string[] {
-  const words = wordsOf(name.replace(/\b([dl])['’]/gi, '$1 '));
+export function getSuffixKeys(name: string): string[] {
+  const words = tokenizeText(name.replace(/\b([dl])['’]/gi, '$1 '));
   return words
-    .flatMap((word, at) => (at > 0 && word.length >= SHORTEST_LATER_WORD ? words.slice(at).join('') : []))
-    .filter((key) => !COMMON_ENDINGS.has(key));
+    .flatMap((word, at) => (at > 0 && word.length >= MIN_SUFFIX_WORD_LENGTH ? words.slice(at).join('') : []))
+    .filter((key) => !GENERIC_SUFFIXES.has(key));
 }

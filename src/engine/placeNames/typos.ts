@@ -1,5 +1,5 @@
-const SHORTEST_CORRECTED = 4;
-const LONGEST_CORRECTED = 32;
+const MIN_KEY_LENGTH = 4;
+const MAX_KEY_LENGTH = 32;
 
 const ALPHABETS = [
   'abcdefghijklmnopqrstuvwxyz',
@@ -10,8 +10,8 @@ const ALPHABETS = [
 ];
 
 /** Every key that is one extra, missing, wrong or swapped letter away. */
-export function correctionsOf(key: string): string[] {
-  if (key.length < SHORTEST_CORRECTED || key.length > LONGEST_CORRECTED) return [];
+export function generateCorrections(key: string): string[] {
+  if (key.length < MIN_KEY_LENGTH || key.length > MAX_KEY_LENGTH) return [];
   const alphabet = ALPHABETS.find((letters) => [...key].some((letter) => letters.includes(letter))) ?? '';
   const keys = new Set<string>();
   for (let at = 0; at <= key.length; at++) {

@@ -5,10 +5,10 @@ import type { SqlConnection } from '../contracts';
 import {
   JOIN_AREA,
   PLACE_COLUMNS,
-  placeFrom,
-  pointOf,
+  parsePlaceRow,
+  toCartesian,
   RADIUS_STEPS_PER_KM,
-  WIDEST_CLUSTER_KM,
+  MAX_CLUSTER_RADIUS_KM,
 } from './atlasFormat';
 
 interface Town extends Neighbour {
@@ -23,15 +23,15 @@ const CLOSEST_CLUSTER = `SELECT min(${SQUARED_GAP}) FROM clusters c`;
 const TOWNS_IN_REACH = `
   SELECT p.radius, p.elevation, ${PLACE_COLUMNS}
   FROM clusters c CROSS JOIN places p ON p.id BETWEEN c.first AND c.first + c.size - 1 ${JOIN_AREA}
-  WHERE c.z BETWEEN ?3 - ?4 - ${WIDEST_CLUSTER_KM} AND ?3 + ?4 + ${WIDEST_CLUSTER_KM}
+  WHERE c.z BETWEEN ?3 - ?4 - ${MAX_CLUSTER_RADIUS_KM} AND ?3 + ?4 + ${MAX_CLUSTER_RADIUS_KM}
     AND ${SQUARED_GAP} <= (c.radius + ?4) * (c.radius + ?4)`;
 
 /** Every town within a straight line of `reachKm`, and some beyond; closest first. */
-async function townsInReach(atlas: SqlConnection, spot: Coordinates, reachKm: number): Promise<Town[]> {
-  const rows = await atlas.rows(TOWNS_IN_REACH, [...pointOf(spot), reachKm]);
+async function findTownsWithin(atlas: SqlConnection, spot: Coordinates, reachKm: number): Promise<Town[]> {
+  const rows = await atlas.rows(TOWNS_IN_REACH, [...toCartesian(spot), reachKm]);
   return rows
     .map(([radius, elevation, ...columns]) => {
-      const place = placeFrom(columns);
+      const place = parsePlaceRow(columns);
       return {
         place,
         distanceKm: distanceKm(spot, place),
@@ -43,7 +43,7 @@ async function townsInReach(atlas: SqlConnection, spot: Coordinates, reachKm: nu
 }
 
 /** The closest town however far away, followed by at least all others within `reachKm`. */
-export async function townsAround(
+export async function findTownsAround(
   atlas: SqlConnection,
   spot: Coordinates,
   reachKm: number,
@@ -51,10 +51,10 @@ export async function townsAround(
   if (!(Math.abs(spot.lat) <= 90 && Math.abs(spot.lon) <= 180)) {
     throw new RangeError(`${spot.lat}, ${spot.lon} is not a latitude and a longitude.`);
   }
-  let [closest, ...others] = await townsInReach(atlas, spot, reachKm);
+  let [closest, ...others] = await findTownsWithin(atlas, spot, reachKm);
   if (!closest || closest.distanceKm > reachKm) {
-    const [row] = await atlas.rows(CLOSEST_CLUSTER, pointOf(spot));
-    [closest, ...others] = await townsInReach(atlas, spot, Math.sqrt(Number(row?.[0])) + ROUNDING_KM);
+    const [row] = await atlas.rows(CLOSEST_CLUSTER, toCartesian(spot));
+    [closest, ...others] = await findTownsWithin(atlas, spot, Math.sqrt(Number(row?.[0])) + ROUNDING_KM);
   }
   if (!closest) throw new Error('The place list is empty.');
   return [closest, ...others];

@@ -1,8 +1,8 @@
 import { LONGEST_QUERY, SHORTEST_QUERY } from '../../engine/placeNames/limits';
-import { localityAt, WIDEST_TOWN_KM } from '../../engine/placeNames/locality';
+import { describePosition, MAX_TOWN_RADIUS_KM } from '../../engine/placeNames/locality';
 import type { PlaceSearch, SqlConnection } from '../contracts';
 import { findByName } from './byName';
-import { townsAround } from './byPosition';
+import { findTownsAround } from './byPosition';
 
 /** Most people are this close to a town, and then one small look-up finds it. */
 const USUAL_REACH_KM = 8;
@@ -21,7 +21,7 @@ export function createPlaceSearch(openAtlas: () => Promise<SqlConnection>): Plac
       return query.length < SHORTEST_QUERY ? [] : findByName(await openAtlas(), query);
     },
     async nearest(lat, lon) {
-      const [{ place, distanceKm, elevationM }] = await townsAround(
+      const [{ place, distanceKm, elevationM }] = await findTownsAround(
         await openAtlas(),
         { lat, lon },
         USUAL_REACH_KM,
@@ -29,8 +29,8 @@ export function createPlaceSearch(openAtlas: () => Promise<SqlConnection>): Plac
       return { ...place, distanceKm, elevationM };
     },
     async describe(lat, lon) {
-      const towns = await townsAround(await openAtlas(), { lat, lon }, WIDEST_TOWN_KM);
-      return localityAt({ lat, lon }, towns[0], towns);
+      const towns = await findTownsAround(await openAtlas(), { lat, lon }, MAX_TOWN_RADIUS_KM);
+      return describePosition({ lat, lon }, towns[0], towns);
     },
   };
 }
