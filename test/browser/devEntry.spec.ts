@@ -1,0 +1,24 @@
+import { PRO_USER } from '../../scripts/web/appDriver';
+import { expect, test } from './support/fixtures';
+
+test.use({ viewport: { width: 1280, height: 900 } });
+test.beforeEach(({ app }) => app.launch(PRO_USER));
+
+test('the dev panel shows what the widgets and the live activity were handed', async ({ app, page }) => {
+  await app.startSession();
+  const panel = page.getByRole('complementary', { name: 'Dev panel' });
+
+  await panel.getByText('Widget timeline').click();
+  await panel.getByText('Live activity').click();
+
+  await expect(panel).toContainText('Sydney: 8 Very high');
+  await expect(panel).toContainText(/Sun limit at 12:2[01]\sPM/);
+});
+
+test('a second tab says that the app is open in another tab', async ({ context }) => {
+  const secondPage = await context.newPage();
+
+  await secondPage.goto('/');
+
+  await expect(secondPage.getByRole('alert')).toContainText('Noonglass is open in another tab');
+});
