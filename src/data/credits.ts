@@ -94,8 +94,8 @@ export const CREDITS: { heading: string; body: string }[] = [
   {
     heading: 'Places',
     body: paragraphs(
-      'Towns, with their names, regions, heights and time zones, come from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence (CC BY 4.0, creativecommons.org/licenses/by/4.0). Noonglass rounds and repacks them.',
-      'Islands are matched to towns with outlines from Natural Earth (naturalearthdata.com), which is in the public domain. Some matches are model-labelled.',
+      'Towns, with their names, regions, heights and time zones, come from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence (CC BY 4.0, creativecommons.org/licenses/by/4.0). Noonglass rounds and repacks them, and corrects a few time zones. Country names come from Unicode CLDR.',
+      'Islands are matched to towns with outlines from Natural Earth (naturalearthdata.com), which is in the public domain. Some matches, beaches, parks and other names are model-labelled.',
     ),
   },
   {
