@@ -56,9 +56,18 @@ export function timeToLimit({ limitAt, burnsToday }: Estimate, from: Instant): s
   return isCapped(ms) ? `${SHOWN_MINUTES_CAP}+ min` : `${Math.round(ms / MINUTE)} min`;
 }
 
-/** "9:10 AM – 5 PM", or "All day". */
+/** Replaces spaces with no-break spaces, and forbids a break after a dash. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0').replaceAll('–', '–\u2060');
+}
+
+/** "9:10 AM – 5 PM", "6 – 9:10 AM", or "All day". */
 export function timeRange({ from, to }: Span, face: ClockFace): string {
-  return to - from >= 23 * HOUR - 1 ? 'All day' : `${formatHour(from, face)} – ${formatHour(to, face)}`;
+  if (to - from >= 23 * HOUR - 1) return 'All day';
+  const [startText, endText] = [formatHour(from, face), formatHour(to, face)];
+  const [startDigits, startMeridiem] = startText.split(' ');
+  const sharesMeridiem = startMeridiem && endText.endsWith(startMeridiem) && to - from < 12 * HOUR;
+  return `${sharesMeridiem ? startDigits : startText} – ${endText}`;
 }
 
 export function protectionHours({ protect, peak }: UvDay, face: ClockFace): string {

@@ -35,7 +35,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await expectNoViolations(page, 'UV index now');
       await app.tapButton('Start session');
       await app.selectRadio('SPF 30');
-      await expectNoViolations(page, 'Sunscreen went on');
+      await expectNoViolations(page, 'Applied');
       await app.tapButton('Start');
       await expectNoViolations(page, 'Time left');
       await app.advanceClock(2.1 * HOUR);

@@ -23,6 +23,13 @@ test.describe('with SPF 30', () => {
     expect(updatedReminder.at).toBe(reappliedAt + 2 * HOUR);
   });
 
+  test('once bare skin would be at its limit, the screen says to find shade now', async ({ app }) => {
+    await app.advanceClock(135 * MINUTE);
+
+    await expect(app.getText(/^Find shade now$/)).toBeVisible();
+    await expect(app.getText('Leave the sun by')).toBeHidden();
+  });
+
   test('the notification’s Reapplied action clears the overdue warning', async ({ app, page }) => {
     await app.advanceClock(2 * HOUR + MINUTE);
     await expect(app.getText('sunscreen is overdue')).toBeVisible();

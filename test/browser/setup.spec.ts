@@ -27,7 +27,7 @@ test.describe('under a constant UV of 8', () => {
 
   test('sunscreen applied 45 min earlier is due 75 min into the session', async ({ app }) => {
     await app.selectRadio('SPF 30');
-    await app.selectOption('Sunscreen went on', '45 min ago');
+    await app.selectOption('Applied', '45 min ago');
     await app.tapButton('Start');
 
     await expect(app.getText('Reapply in 1 h 15 min')).toBeVisible();

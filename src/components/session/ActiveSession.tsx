@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { LEAVE_SOONER } from '../../data/pages';
 import { type Curve, uvAt } from '../../engine/curve';
 import { outlookOf } from '../../engine/outlook';
-import { duration, MODE_NAMES, zoneNote } from '../../engine/phrases';
+import { duration, MODE_NAMES, preventLineBreaks, zoneNote } from '../../engine/phrases';
 import { formatTime } from '../../engine/zonedTime';
 import { useApp, useClockFace, usePhoneFace } from '../../state/hooks/useApp';
 import { endSession, logReapplication, pauseSession, resumeSession, setExposure } from '../../state/sessions';
@@ -58,7 +58,10 @@ export function ActiveSession({ session, curve }: { session: Session; curve: Cur
   const face = useClockFace(timezone);
   const note = zoneNote({ name: placeName, timezone }, usePhoneFace(), now);
   const { limitAt, endsAt, burnsToday, reapplyAt, lapseAt } = outlookOf(session, curve);
-  const ending = `${burnsToday && limitAt === endsAt ? 'Leave the sun by' : 'Session ends at'} ${formatTime(endsAt, face)}`;
+  const endLabel = burnsToday && limitAt === endsAt ? 'Leave the sun by' : 'Session ends at';
+  // `endsAt` assumes effective sunscreen, so it is not safe advice once `lapseAt` has passed.
+  const instruction =
+    lapseAt <= now ? 'Find shade now' : `${endLabel} ${preventLineBreaks(formatTime(endsAt, face))}`;
   const bareSkin =
     lapseAt <= now
       ? 'Bare skin would be at its limit already.'
@@ -90,7 +93,7 @@ export function ActiveSession({ session, curve }: { session: Session; curve: Cur
       <CountdownRing session={session} curve={curve} />
       <Down gap="hair" style={layout.centred}>
         <Words as="title" centred>
-          {session.state === 'paused' ? 'Sun is not being counted' : ending}
+          {session.state === 'paused' ? 'Sun is not being counted' : instruction}
         </Words>
         {note && (
           <Words as="note" tone="inkSoft" centred>

@@ -25,7 +25,7 @@ export function AppliedRow({ value, onChange, last, face }: Props): ReactNode {
   return (
     <PickerRow
       icon="time-outline"
-      title="Sunscreen went on"
+      title="Applied"
       choices={[...logged, ...AGO]}
       value={value}
       onChange={onChange}

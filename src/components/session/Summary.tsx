@@ -13,6 +13,7 @@ import { deleteSession } from '../../state/sessions';
 import type { Session } from '../../types';
 import {
   Action,
+  Aside,
   Callout,
   Down,
   FrostTiles,
@@ -114,6 +115,12 @@ function Report({
               ? 'Your skin has had its sun for today. Stay in the shade or cover up.'
               : 'Rest in the shade for a while. Several short sessions are gentler than one long one.'
           }
+        />
+      )}
+      {session.lapseJ > 0 && (
+        <Aside
+          icon="alarm-outline"
+          text="Your sunscreen was overdue, so your skin may have had more sun than shown."
         />
       )}
       <DayTotal title={isToday ? 'Today’s sun' : 'That day’s sun'} share={share} />
