@@ -20,7 +20,8 @@ type Sample = (typeof SAMPLES)['week'];
 function historyOf(place: Place, peaks: number[], { days, daysPerPlace }: Sample, now: Instant): UvHistory[] {
   const spell = Math.ceil(daysPerPlace / 10);
   return Array.from({ length: daysPerPlace }, (_, index) => {
-    const checkedAt = now - (Math.floor(index / spell) * Math.ceil(days / 10) + (index % spell)) * DAY;
+    const checkedAt =
+      now - (Math.floor(index / spell) * Math.ceil((days - spell) / 9) + (index % spell)) * DAY;
     const uvMax = peaks[new Date(checkedAt).getUTCMonth()] ?? 0;
     const date = localDate(checkedAt, 'UTC');
     return { id: `${place.id}-${date}`, placeId: place.id, date, uvMax, uvAtCheck: uvMax, checkedAt };

@@ -14,7 +14,7 @@ export function Axes({ series, x, y }: Scales & { series: Series }): ReactNode {
   const { line, lineStrong } = usePalette();
   return (
     <>
-      <AxisText x={0} y={10} textAnchor="start" fontSize={11}>
+      <AxisText x={0} y={14} textAnchor="start" fontSize={11}>
         UV
       </AxisText>
       {y.ticks(4).map((uv) => (

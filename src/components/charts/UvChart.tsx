@@ -85,10 +85,10 @@ export function UvChart({ title, series, restAt, detail }: Props): ReactNode {
               {drawing}
               {now && (
                 <>
-                  <Line x1={x(now.x)} x2={x(now.x)} y1={14} y2={y(0)} stroke={ink} strokeDasharray={[2, 3]} />
+                  <Line x1={x(now.x)} x2={x(now.x)} y1={19} y2={y(0)} stroke={ink} strokeDasharray={[2, 3]} />
                   <AxisText
                     x={Math.max(34, Math.min(width - 14, x(now.x)))}
-                    y={10}
+                    y={14}
                     fill={ink}
                     fontFamily={face.sansBold}
                   >
@@ -97,7 +97,7 @@ export function UvChart({ title, series, restAt, detail }: Props): ReactNode {
                 </>
               )}
               {point !== now && (
-                <Line x1={x(point.x)} x2={x(point.x)} y1={14} y2={y(point.uv)} stroke={lineStrong} />
+                <Line x1={x(point.x)} x2={x(point.x)} y1={19} y2={y(point.uv)} stroke={lineStrong} />
               )}
               <Circle cx={x(point.x)} cy={y(point.uv)} r={5.5} fill={ink} stroke={card} strokeWidth={2} />
             </Svg>

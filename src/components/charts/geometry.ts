@@ -23,7 +23,7 @@ export interface Scales {
   y: ScaleLinear<number, number>;
 }
 
-export const PLOT = { height: 168, top: 22, right: 6, bottom: 24, left: 24 };
+export const PLOT = { height: 176, top: 30, right: 6, bottom: 24, left: 24 };
 /** Keeps a low day looking low. */
 const LEAST_TOP_UV = 6;
 

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { dayName, protectionHours, timeRange } from '../../engine/phrases';
+import { dayName, preventLineBreaks, protectionHours, timeRange } from '../../engine/phrases';
 import { gentleHours, type UvDay } from '../../engine/uvDay';
 import { useClockFace } from '../../state/hooks/useApp';
 import type { Forecast, Instant, LocalDate, Place } from '../../types';
 import { DayCurve } from '../charts/DayCurve';
 import { Inset, LevelTag, PressRow } from '../ui';
+import { DayLevelBar } from './DayLevelBar';
 
 interface Props {
   place: Place;
@@ -17,12 +18,15 @@ interface Props {
 export function DayRow({ place, forecast, day, today, detail }: Props): ReactNode {
   const face = useClockFace(place.timezone);
   const [open, setOpen] = useState(false);
-  const gentle = day.covered ? gentleHours(day, place).map((span) => timeRange(span, face)) : [];
+  const gentle = day.covered
+    ? gentleHours(day, place).map((span) => preventLineBreaks(timeRange(span, face)))
+    : [];
   return (
     <>
       <PressRow
         title={dayName(day.date, today, 'day')}
         tag={<LevelTag uv={day.peak} />}
+        graphic={day.covered && <DayLevelBar forecast={forecast} day={day} />}
         detail={
           protectionHours(day, face) +
           (gentle.length > 0 ? `\nGentle ${gentle.join(', ').replace('All', 'all')}` : '')

@@ -8,6 +8,7 @@ import { finishOnboarding } from '../../state/settings';
 import type { SkinType } from '../../types';
 import { PlaceFinder } from '../places/PlaceFinder';
 import { Action, Callout, Page, PlainRow, RowPanel } from '../ui';
+import { GlobeIllustration } from './GlobeIllustration';
 import { StepTitle } from './StepTitle';
 
 const SLOW_FIX = 5 * SECOND;
@@ -64,23 +65,26 @@ export function LocationStep({ skinType, onBack }: { skinType: SkinType; onBack:
           )}
         </PlaceFinder>
       ) : (
-        <RowPanel>
-          <PlainRow
-            icon="scan-outline"
-            title="Approximate is enough"
-            detail="It is rounded to about a kilometre."
-          />
-          <PlainRow
-            icon="eye-off-outline"
-            title="Only while the app is open"
-            detail="Never in the background."
-          />
-          <PlainRow
-            icon="phone-portrait-outline"
-            title="It stays on this phone"
-            detail="The forecast is worked out right here."
-          />
-        </RowPanel>
+        <>
+          <GlobeIllustration />
+          <RowPanel>
+            <PlainRow
+              icon="scan-outline"
+              title="Approximate is enough"
+              detail="It is rounded to about a kilometre."
+            />
+            <PlainRow
+              icon="eye-off-outline"
+              title="Only while the app is open"
+              detail="Never in the background."
+            />
+            <PlainRow
+              icon="phone-portrait-outline"
+              title="It stays on this phone"
+              detail="The forecast is worked out right here."
+            />
+          </RowPanel>
+        </>
       )}
     </Page>
   );

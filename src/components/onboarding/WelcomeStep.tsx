@@ -14,8 +14,8 @@ export function WelcomeStep({ onAccept }: { onAccept: () => void }): ReactNode {
           <Words as="display" tone="onHero" role="heading">
             Noonglass
           </Words>
-          <Words tone="onHeroSoft" centred>
-            Know today’s UV, how long your skin has,{'\n'}and when to reapply.
+          <Words tone="onHeroSoft" centred style={styles.tagline}>
+            Know today’s UV, how long your skin has, and when to reapply.
           </Words>
         </Down>
       }
@@ -30,4 +30,7 @@ export function WelcomeStep({ onAccept }: { onAccept: () => void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ welcome: { paddingTop: 48, paddingBottom: space.section } });
+const styles = StyleSheet.create({
+  welcome: { paddingTop: 48, paddingBottom: space.section },
+  tagline: { maxWidth: 300 },
+});

@@ -2,51 +2,11 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useCheckout, useProducts } from '../../state/hooks/useBilling';
 import type { Product } from '../../types';
-import {
-  Across,
-  Action,
-  Callout,
-  Down,
-  Glyph,
-  type GlyphName,
-  IconAction,
-  layout,
-  OptionCard,
-  Page,
-  Waiting,
-  Words,
-} from '../ui';
+import { Across, Action, Callout, Down, layout, OptionCard, Page, Waiting, Words } from '../ui';
 import { OUTCOMES } from './outcomes';
-
-const GIVES: [GlyphName, string][] = [
-  ['hourglass-outline', 'A countdown to your own burn or tan limit'],
-  ['alarm-outline', 'Reapply reminders, with the phone locked'],
-  ['calendar-outline', 'The week, the year and your history'],
-  ['notifications-outline', 'Daily alerts and Home Screen widgets'],
-];
+import { PaywallHero } from './PaywallHero';
 
 const PLANS = { yearly: { name: 'Yearly', per: 'year' }, weekly: { name: 'Weekly', per: 'week' } };
-
-function Pitch({ onClose }: { onClose: () => void }): ReactNode {
-  return (
-    <>
-      <Across>
-        <Words as="display" tone="onHero" role="heading" style={layout.fill}>
-          Noonglass Pro
-        </Words>
-        <IconAction onHero label="Close" icon="close" onPress={onClose} />
-      </Across>
-      {GIVES.map(([icon, text]) => (
-        <Across key={icon}>
-          <Glyph name={icon} tone="onHeroSoft" />
-          <Words tone="onHero" style={layout.fill}>
-            {text}
-          </Words>
-        </Across>
-      ))}
-    </>
-  );
-}
 
 export function Paywall({ onClose, inTabs }: { onClose: () => void; inTabs?: boolean }): ReactNode {
   const { data: products, isPending, refetch } = useProducts();
@@ -60,10 +20,15 @@ export function Paywall({ onClose, inTabs }: { onClose: () => void; inTabs?: boo
     <Page
       inTabs={inTabs}
       gap="item"
-      hero={<Pitch onClose={onClose} />}
+      hero={<PaywallHero onClose={onClose} />}
       footer={
         <>
           {message && <Callout icon="information-circle-outline" {...message} />}
+          {chosen && !message && (
+            <Words as="note" tone="inkSoft" centred>
+              {PLANS[chosen.period].name} plan: {chosen.price}, renews until cancelled
+            </Words>
+          )}
           <Action
             label="Buy"
             disabled={!chosen || busy === 'restore'}

@@ -23,7 +23,7 @@ function whatComesNext(forecast: Forecast, day: UvDay, face: ClockFace, now: Ins
   const tomorrow = uvDay(forecast, shiftDate(day.date, 1), face.timezone);
   if (!forecast.daily.some(({ date }) => date === tomorrow.date))
     return 'UV stays low for the rest of today.';
-  return `Tomorrow peaks at ${uvWithLevel(tomorrow.peak)}.${tomorrow.protect ? ` ${protectionHours(tomorrow, face)}.` : ''}`;
+  return `Tomorrow peaks at ${uvWithLevel(tomorrow.peak)}.${tomorrow.protect ? `\n${protectionHours(tomorrow, face)}.` : ''}`;
 }
 
 export function AdviceCard({

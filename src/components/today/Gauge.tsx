@@ -67,5 +67,5 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.card,
     boxShadow: `0 0 0 2px ${palette.ink}`,
   },
-  name: { flex: 1, fontSize: 11, lineHeight: 15, marginHorizontal: -4 },
+  name: { flexGrow: 1, fontSize: 11, lineHeight: 15 },
 }));

@@ -11,7 +11,7 @@ import type { Instant, Place } from '../../types';
 const WIDTH = 170;
 const HEIGHT = 150;
 const HORIZON = 118;
-const heightOf = scaleLinear([-90, 0, 90], [HEIGHT - 8, HORIZON, 36]);
+const ZENITH = 36;
 const STARS = [
   [28, 48, 1.2],
   [62, 20, 1.6],
@@ -21,6 +21,11 @@ const STARS = [
   [46, 88, 1],
 ] as const;
 
+/** Projects a solar altitude in degrees to a y coordinate. Negative altitudes are compressed to fit. */
+function projectAltitude(altitude: number): number {
+  return scaleLinear([-1, 0, 1], [HEIGHT - 8, HORIZON, ZENITH])(Math.sin((altitude * Math.PI) / 180));
+}
+
 /** The sun at its real height, on today's path across the sky. */
 export function SunDial({ place, now }: { place: Place; now: Instant }): ReactNode {
   const { sun, onHeroSoft } = usePalette();
@@ -28,12 +33,12 @@ export function SunDial({ place, now }: { place: Place; now: Instant }): ReactNo
   const across = useMemo(() => scaleLinear([from, to], [8, WIDTH - 8]), [from, to]);
   const path = useMemo(() => {
     const hours = Array.from({ length: (to - from) / HOUR + 1 }, (_, hour) => from + hour * HOUR);
-    return line<Instant>(across, (at) => heightOf(sunPosition(at, place).altitude)).curve(curveMonotoneX)(
-      hours,
-    );
+    return line<Instant>(across, (at) => projectAltitude(sunPosition(at, place).altitude)).curve(
+      curveMonotoneX,
+    )(hours);
   }, [across, from, to, place]);
   const { altitude } = sunPosition(now, place);
-  const centre = { cx: across(now), cy: heightOf(altitude) };
+  const centre = { cx: across(now), cy: projectAltitude(altitude) };
 
   return (
     <View aria-hidden style={styles.dial}>

@@ -80,6 +80,6 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.frostLine,
     backgroundColor: palette.frost,
   },
-  even: { minWidth: '48%' },
+  even: { flexBasis: '45%' },
   tileLabel: { letterSpacing: 0.8 },
 }));

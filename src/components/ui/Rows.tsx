@@ -13,9 +13,11 @@ export interface RowText {
   danger?: boolean;
   /** Stands beside the title, or under it where there is no room. */
   tag?: ReactNode;
+  /** Rendered between the title and the detail. */
+  graphic?: ReactNode;
 }
 
-function Caption({ title, detail, icon, danger, tag }: RowText): ReactNode {
+function Caption({ title, detail, icon, danger, tag, graphic }: RowText): ReactNode {
   return (
     <>
       {icon && <Glyph name={icon} tone={danger ? 'danger' : 'accent'} />}
@@ -26,6 +28,7 @@ function Caption({ title, detail, icon, danger, tag }: RowText): ReactNode {
           </Words>
           {tag}
         </Across>
+        {graphic}
         {detail ? (
           <Words as="note" tone="inkSoft">
             {detail}
@@ -57,6 +60,7 @@ export function PressRow({
   icon,
   danger,
   tag,
+  graphic,
   children,
   arrow = 'chevron-forward',
   ...rest
@@ -64,7 +68,7 @@ export function PressRow({
   const styles = useStyles();
   return (
     <Pressable role="button" style={({ pressed }) => [styles.row, pressed && styles.pressed]} {...rest}>
-      <Caption title={title} detail={detail} icon={icon} danger={danger} tag={tag} />
+      <Caption title={title} detail={detail} icon={icon} danger={danger} tag={tag} graphic={graphic} />
       {children}
       {arrow && <Glyph name={arrow} size={16} tone="inkSoft" />}
     </Pressable>
