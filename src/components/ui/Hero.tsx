@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { column, radius, space } from '../../constants/metrics';
 import { paletteStyles, usePalette } from '../../state/hooks/usePalette';
 import { Down } from './Flow';
@@ -32,6 +32,8 @@ export function HeroCard({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+const EVEN_TILE_MIN_WIDTH = 132;
+
 interface Tile {
   label: string;
   value: string;
@@ -42,10 +44,15 @@ interface Tile {
 /** A row of frosted figures on the hero, as wide as their text or else `even`. */
 export function FrostTiles({ tiles, even }: { tiles: Tile[]; even?: boolean }): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.tiles}>
       {tiles.map(({ label, value, detail, testID }) => (
-        <View key={label} accessible style={[styles.tile, even && styles.even]}>
+        <View
+          key={label}
+          accessible
+          style={[styles.tile, even && { flexBasis: EVEN_TILE_MIN_WIDTH * fontScale }]}
+        >
           <Words as="overline" tone="onHeroSoft" style={styles.tileLabel}>
             {label}
           </Words>
@@ -73,6 +80,7 @@ const useStyles = paletteStyles((palette) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     paddingVertical: 10,
     paddingHorizontal: space.item,
     borderRadius: radius.field,
@@ -80,6 +88,6 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.frostLine,
     backgroundColor: palette.frost,
   },
-  even: { flexBasis: '45%' },
+
   tileLabel: { letterSpacing: 0.8 },
 }));
