@@ -33,9 +33,10 @@ const Reply = v.object({
   source: v.picklist(['primary', 'fallback']),
 });
 
-/** Outside `hourly` the curve repeats an end value, which could be a night's 0. It may start at the next hour. */
+/** Outside `hourly` the curve repeats an end value, which could be a night's 0. It may start one point late. */
 function coversTime({ hourly }: Forecast, at: Instant): boolean {
-  return at >= (hourly[0]?.time ?? Infinity) - HOUR && at < (hourly.at(-1)?.time ?? -Infinity);
+  const startTime = (hourly[0]?.time ?? Infinity) - MAX_POINT_INTERVAL;
+  return at >= startTime && at < (hourly.at(-1)?.time ?? -Infinity);
 }
 
 /** Refuses a provider's reply whole if any part of it cannot be right. */
