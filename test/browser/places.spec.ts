@@ -44,6 +44,14 @@ test.describe('editing a saved place', () => {
     await expect(app.getButton('The bach, open Places')).toBeVisible();
   });
 
+  test('a 60-character name with no spaces wraps inside its row', async ({ app, page }) => {
+    const name = 'w'.repeat(60);
+    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+    await app.tapButton('Rename');
+
+    await expect(app.getText(name)).toBeInViewport({ ratio: 1 });
+  });
+
   test('an empty name is refused with an error beside the field', async ({ app, page }) => {
     await page.getByRole('textbox', { name: 'Name' }).fill('   ');
     await app.tapButton('Rename');

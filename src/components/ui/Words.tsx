@@ -11,14 +11,19 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-const styles = StyleSheet.create({ ...lettering, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...lettering,
+  // Makes a word that is wider than its container wrap instead of overflow.
+  base: { maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+});
 
 export function Words({ as = 'body', tone = 'ink', centred, style, ...rest }: Props): ReactNode {
   const color = usePalette()[tone];
   return (
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[as] ?? 2}
-      style={[styles[as], { color }, centred && styles.centred, style]}
+      style={[styles.base, styles[as], { color }, centred && styles.centred, style]}
       {...rest}
     />
   );
