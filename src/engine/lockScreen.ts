@@ -2,7 +2,7 @@
 import type { Instant, Session, Span } from '../types';
 import { SHOWN_MINUTES_CAP } from './dose';
 import { type Outlook, outlookOf } from './outlook';
-import { NO_BURN } from './phrases';
+import { NO_BURN, zoneNote } from './phrases';
 import { REAPPLY_EVERY } from './session';
 import type { Situation } from './situation';
 import { formatTime, MINUTE, SECOND } from './zonedTime';
@@ -46,6 +46,8 @@ export function lockScreenContent({ outing, phone, now }: Situation): LockScreen
   // Each recount can move the limit by a millisecond, which is no change to show.
   const endsAt = Math.round(outlook.endsAt / SECOND) * SECOND;
   const endTime = clock(endsAt);
+  const placeLabel =
+    zoneNote({ name: session.placeName, timezone: session.timezone }, phone, now) ?? session.placeName;
   const mode = session.mode === 'tan' ? 'Tan' : 'Sun';
 
   const title = {
@@ -69,7 +71,7 @@ export function lockScreenContent({ outing, phone, now }: Situation): LockScreen
 
   return {
     state,
-    heading: `${mode} session · ${session.placeName}`,
+    heading: `${mode} session · ${placeLabel}`,
     title,
     detail,
     // A system timer rests at its full length until its span begins, which gives the cap.

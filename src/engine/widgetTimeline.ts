@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import type { ClockFace, Forecast, Instant, Span } from '../types';
 import { type Curve, peakWithin, spansShowing, uvAt } from './curve';
+import { zoneNote } from './phrases';
 import type { Situation } from './situation';
 import { uvDay } from './uvDay';
 import { levelOf, shownUv, type UvLevelId } from './uvLevel';
@@ -42,11 +43,12 @@ export interface WidgetEntry {
   reading: WidgetReading | null;
 }
 
-export function widgetSource({ here, pro, phone }: Situation): WidgetSource | null {
+export function widgetSource({ here, pro, phone, now }: Situation): WidgetSource | null {
   if (!here) return null;
   const { name, timezone } = here.place;
   const { hourly, daily, source } = here.forecast;
-  return { place: name, timezone, uses24h: phone.uses24h, hourly, daily, source, pro };
+  const place = zoneNote(here.place, phone, now) ?? name;
+  return { place, timezone, uses24h: phone.uses24h, hourly, daily, source, pro };
 }
 
 /** Drops each entry that shows the same as the one before it. */

@@ -137,7 +137,12 @@ describe('the widgets', () => {
     [SIZES.UvMedium, '|NEXT HOURS|4|16:00|2|17:00|0|18:00|0|19:00'],
   ])('at %o, with the app closed', (size, hours) => {
     it.each([
-      ['after a day', situation(), 1, `UV · SYDNEY|5|Moderate|Max to Wed 16:00|Peak 12 at 12:00${hours}`],
+      [
+        'after a day',
+        situation(),
+        1,
+        `UV · SYDNEY TIME|5|Moderate|Max to Wed 16:00|Peak 12 at 12:00${hours}`,
+      ],
       ['after eight days', situation(), 8, 'NOONGLASS|No UV data|Open Noonglass to update'],
       ['before onboarding', wiped(), 0, 'NOONGLASS|No UV data|Open Noonglass to update'],
       ['for a free user', situation({ pro: false }), 0, 'NOONGLASS|UV at a glance|Unlock with Noonglass Pro'],

@@ -43,17 +43,17 @@ describe.each([
       [
         'by day',
         morning,
-        `Sydney|7|UV|High|Peak 12 at 12:00${hours('Next hours|8|10:00|10|11:00|12|12:00|10|13:00')}`,
+        `Sydney time|7|UV|High|Peak 12 at 12:00${hours('Next hours|8|10:00|10|11:00|12|12:00|10|13:00')}`,
       ],
       [
         'at night',
         situation({ now: at('22:00') }),
-        `Sydney|0|UV|Low|Peak 12 at 12:00${hours('Tomorrow|2|07:00|4|08:00|6|09:00|8|10:00')}`,
+        `Sydney time|0|UV|Low|Peak 12 at 12:00${hours('Tomorrow|2|07:00|4|08:00|6|09:00|8|10:00')}`,
       ],
       [
         'in a polar night',
         situation({ hourly: steady(0) }),
-        `Sydney|0|UV|Low|Peak 0 today${hours('No more UV today')}`,
+        `Sydney time|0|UV|Low|Peak 0 today${hours('No more UV today')}`,
       ],
       ['for a free user', situation({ pro: false }), 'UV at a glance|Unlock with Noonglass Pro'],
       ['before onboarding', wiped(), 'No UV data|Open Noonglass to update'],
@@ -82,7 +82,7 @@ describe.each([
 
     it('can be heard', () => {
       const spoken = card(cardProps(entry(morning)), light).modifiers.accessibilityLabel;
-      expect(spoken).toContain('Sydney. UV 7, High. Peak 12 at 12:00');
+      expect(spoken).toContain('Sydney time. UV 7, High. Peak 12 at 12:00');
       expect(spoken.includes('11:00, UV 10')).toBe(widgetFamily === 'systemMedium');
     });
   });
@@ -178,7 +178,7 @@ describe.each([
       isStale: now >= content.ending.at,
     });
     const read = (...names) => names.flatMap((name) => textsOf(parts[name], now)).join('|');
-    expect(read('banner')).toBe(`Sun session · Sydney|${full}`);
+    expect(read('banner')).toBe(`Sun session · Sydney time|${full}`);
     expect(read('expandedBottom')).toBe(read('banner'));
     expect(read('bannerSmall')).toContain(full.split('|').slice(0, 3).join('|'));
     expect(read('compactLeading', 'compactTrailing')).toBe(compact);

@@ -12,7 +12,7 @@ it("counts down to the limit, on the session's clock", () => {
   const limit = at('12:20') + 50 * SECOND;
   expect(lockScreenContent({ ...outing(), here: null, pro: false })).toEqual({
     state: 'counting',
-    heading: 'Sun session · Sydney',
+    heading: 'Sun session · Sydney time',
     title: 'Sun limit at 12:20',
     detail: 'Leave the sun by 12:20',
     countdown: { from: at('12:00'), to: limit },

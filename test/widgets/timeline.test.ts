@@ -21,7 +21,7 @@ describe('the widget timeline', () => {
       at: at('09:05'),
       locked: false,
       reading: {
-        place: 'Sydney',
+        place: 'Sydney time',
         uv: 6,
         levelName: 'High',
         peak: 'Peak 12 at 12:00',
@@ -162,4 +162,10 @@ describe('a face that stands between redraws', () => {
     expect(faceAt(at('11:50'), { hourly }).until).toBe('Max to Tue 12:00');
     expect(faceAt(at('12:00'), { hourly }).kind).toBe('empty');
   });
+});
+
+it('names no time zone when the phone’s offset equals the place’s', () => {
+  const [entry] = widgetTimeline(situation({ name: 'Lisbon', timezone: 'Europe/Lisbon' }));
+
+  expect(entry.reading.place).toBe('Lisbon');
 });
