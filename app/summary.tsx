@@ -2,11 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { Summary } from '../src/components/session/Summary';
 import { toToday } from '../src/components/ui';
-import { useAppState } from '../src/state/hooks/useApp';
+import { useAppState, useFacts } from '../src/state/hooks/useApp';
 
 /** The session that has just finished. Its summary opens once, and needs no Pro. */
 export default function SummaryRoute(): ReactNode {
   const id = useAppState(({ facts, justFinishedId }) => facts.unseenSummaryId ?? justFinishedId);
-  useFocusEffect(useCallback(() => (id ? undefined : toToday()), [id]));
-  return id && <Summary id={id} past={false} />;
+  // Read from memory, so that the summary also opens when saving the finished session has failed.
+  const sessions = useFacts((facts) => facts.sessions);
+  const session = sessions.find((candidate) => candidate.id === id);
+  useFocusEffect(useCallback(() => (session ? undefined : toToday()), [session]));
+  return session && <Summary session={session} around={sessions} past={false} />;
 }

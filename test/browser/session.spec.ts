@@ -65,6 +65,15 @@ test.describe('with no sunscreen', () => {
     await expect(app.getButton('Start session')).toBeVisible();
   });
 
+  test('the summary opens at the limit even when the session cannot be saved', async ({ app }) => {
+    await app.queryRows('PRAGMA query_only = ON');
+
+    await app.advanceClock(21 * MINUTE);
+
+    await expect(app.getHeading('Limit reached')).toBeVisible();
+    await expect(app.getText('could not save')).toBeVisible();
+  });
+
   test('a pause adds no dose', async ({ app, page }) => {
     await app.advanceClock(5 * MINUTE);
     await app.tapButton('Pause');

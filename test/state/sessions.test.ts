@@ -78,6 +78,16 @@ describe('a session whose app was killed', () => {
     expect(phone.facts.unseenSummaryId).toBeNull();
   });
 
+  it('is loaded for its unseen summary, however long ago it finished', async () => {
+    const phone = await createPhoneInSession();
+    const { id } = phone.activeSession;
+    await phone.restart(sydneyTime('12:40'));
+
+    await phone.restart(sydneyTime('12:00', 30));
+
+    expect(phone.facts.sessions).toMatchObject([{ id, state: 'completed' }]);
+  });
+
   it('is counted on its cached curve, even when opened a month later', async () => {
     const phone = await createPhoneInSession();
     phone.uv = constantUv(1);

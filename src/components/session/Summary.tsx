@@ -8,7 +8,6 @@ import { duration, MODE_NAMES, percent, spfName, timeRange } from '../../engine/
 import { cutOffAt, timeInSun } from '../../engine/session';
 import { daySpan, formatDate, formatTime, localDate } from '../../engine/zonedTime';
 import { useApp, useClockFace, useNow } from '../../state/hooks/useApp';
-import { useFinishedSession } from '../../state/hooks/useArchive';
 import { deleteSession } from '../../state/sessions';
 import type { Session } from '../../types';
 import {
@@ -21,19 +20,16 @@ import {
   layout,
   leave,
   Page,
-  PageTitle,
   PlainRow,
   PressRow,
   RowPanel,
   toToday,
-  Unloaded,
-  Vacant,
-  Waiting,
   Words,
 } from '../ui';
 import { DayTotal } from './DayTotal';
 
-function Report({
+/** `around` holds the sessions of the same day. `past` means that History opened the summary. */
+export function Summary({
   session,
   around,
   past,
@@ -139,22 +135,6 @@ function Report({
           <PressRow danger icon="trash-outline" title="Delete session" arrow={null} onPress={remove} />
         )}
       </RowPanel>
-    </Page>
-  );
-}
-
-/** A `past` session's summary was opened from History, and goes back there. */
-export function Summary({ id, past }: { id: string; past: boolean }): ReactNode {
-  const { data, isPending, isError, refetch } = useFinishedSession(id);
-  if (data) return <Report {...data} past={past} />;
-  return (
-    <Page>
-      <PageTitle title="Session summary" onBack={leave} />
-      {isPending && <Waiting label="Opening the session" height={280} />}
-      {isError && <Unloaded what="This session" retry={refetch} />}
-      {data === null && (
-        <Vacant icon="hourglass-outline" title="This session is not here" text="It may have been deleted." />
-      )}
     </Page>
   );
 }

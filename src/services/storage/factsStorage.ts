@@ -28,7 +28,12 @@ function alertRow({ alerts, highUvMarks }: Facts): typeof alertSettings.$inferSe
 
 /** Everything but the forecasts, which are read as their places come into use. */
 export async function loadFacts(db: Database, vault: Vault, now: Instant): Promise<Facts> {
-  const recent = or(isNull(sessions.endedAt), gte(sessions.endedAt, now - 2 * DAY));
+  const unseenSummaryIds = db.select({ id: appState.unseenSummaryId }).from(appState);
+  const recent = or(
+    isNull(sessions.endedAt),
+    gte(sessions.endedAt, now - 2 * DAY),
+    inArray(sessions.id, unseenSummaryIds),
+  );
   const [appRows, alertRows, placeRows, sessionRows] = await Promise.all([
     db.select().from(appState),
     db.select().from(alertSettings),
