@@ -50,6 +50,15 @@ test('Setup says when UV is negligible', async ({ app, page }) => {
   await expect(app.getText('UV is negligible now')).toBeVisible();
 });
 
+test('Setup says when no location fix has confirmed the place', async ({ app, context }) => {
+  await app.launch(PRO_USER);
+  await context.setGeolocation(null);
+
+  await app.restart({ url: '/setup' });
+
+  await expect(app.getText('This is for Sydney, your last known place')).toBeVisible();
+});
+
 test.describe('after an earlier session on the same day', () => {
   async function completeSessionAndOpenSetup(app: AppDriver, mode: string) {
     await app.launch(PRO_USER);

@@ -25,6 +25,7 @@ import {
 import { type Applied, AppliedRow } from './AppliedRow';
 import { EstimateCard } from './EstimateCard';
 import { BeachRow, SpfChips } from './ExposureControls';
+import { PendingLocationNotice } from './PendingLocationNotice';
 import { WhyNotify } from './WhyNotify';
 
 const MODES: Choice<SessionMode>[] = [
@@ -104,6 +105,7 @@ export function SetupForm({
         </>
       }
     >
+      <PendingLocationNotice place={place} />
       {offer.limitJ === 0 && (
         <Callout
           urgent
