@@ -15,10 +15,14 @@ test('the dev panel shows what the widgets and the live activity were handed', a
   await expect(panel).toContainText(/Sun limit at 12:2[01]\sPM/);
 });
 
-test('a second tab says that the app is open in another tab', async ({ context }) => {
+test('a second tab shows a notice until the first tab closes', async ({ context, page }) => {
   const secondPage = await context.newPage();
 
   await secondPage.goto('/');
 
   await expect(secondPage.getByRole('alert')).toContainText('Noonglass is open in another tab');
+
+  await page.close();
+
+  await expect(secondPage.getByTestId('uv-now')).toHaveText('8');
 });

@@ -29,6 +29,16 @@ test('after travel, Today shows the new place and History keeps the old one', as
   await expect(app.getButton(/^Sydney/)).toBeVisible();
 });
 
+test('a long list of saved places shows 8 rows until it is expanded', async ({ app }) => {
+  await app.setOption('sample', 'decade');
+  await app.tapButton(/open Places$/);
+  await expect(app.getButton(/^Rename or delete/)).toHaveCount(8);
+
+  await app.tapButton('Show all 50 places');
+
+  await expect(app.getButton(/^Rename or delete/)).toHaveCount(50);
+});
+
 test.describe('editing a saved place', () => {
   test.beforeEach(async ({ app }) => {
     await app.addPlace('Auckland');

@@ -1,12 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { currentPlace, savedPlaces } from '../../engine/places';
+import { activePlace, currentPlace, savedPlaces } from '../../engine/places';
 import { useApp, useAppState, useFacts } from '../../state/hooks/useApp';
 import { turnOnLocation } from '../../state/location';
 import type { Place } from '../../types';
-import { Part, PlainRow, PressRow, RowPanel } from '../ui';
+import { Action, Part, PlainRow, PressRow, RowPanel } from '../ui';
 import { EditPlaceSheet } from './EditPlaceSheet';
 import { LocationNotice } from './LocationNotice';
 import { PlaceRow } from './PlaceRow';
+
+/** Each row fetches a forecast, so a long list renders this many rows until it is expanded. */
+const COLLAPSED_ROW_COUNT = 8;
 
 const FIX_NOTES = {
   idle: 'It is approximate, and stays on this phone.',
@@ -20,6 +23,11 @@ export function PlaceList({ onSelect }: { onSelect: (place: Place) => void }): R
   const saved = useFacts(savedPlaces);
   const { fix, off } = useAppState((state) => ({ fix: state.fix, off: state.facts.locationOff }));
   const [editing, setEditing] = useState<Place | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const activeId = useFacts((facts) => activePlace(facts)?.id);
+  const visiblePlaces = [...saved]
+    .reverse()
+    .filter(({ id }, index) => isExpanded || index < COLLAPSED_ROW_COUNT || id === activeId);
   const row = (place: Place): ReactNode => (
     <PlaceRow
       key={place.id}
@@ -51,7 +59,7 @@ export function PlaceList({ onSelect }: { onSelect: (place: Place) => void }): R
       <Part title="Saved places" note={saved.length > 0 ? 'UV now' : null}>
         <RowPanel>
           {saved.length > 0 ? (
-            saved.map(row).reverse()
+            visiblePlaces.map(row)
           ) : (
             <PlainRow
               icon="bookmark-outline"
@@ -60,6 +68,13 @@ export function PlaceList({ onSelect }: { onSelect: (place: Place) => void }): R
             />
           )}
         </RowPanel>
+        {visiblePlaces.length < saved.length && (
+          <Action
+            kind="plain"
+            label={`Show all ${saved.length} places`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </Part>
       {editing && <EditPlaceSheet place={editing} onClose={() => setEditing(null)} />}
     </>

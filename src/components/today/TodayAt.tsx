@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { RefreshControl } from 'react-native';
 import { doseOn, shareOfBurn } from '../../engine/daysSun';
 import { activeSession } from '../../engine/facts';
@@ -36,6 +36,9 @@ export function TodayAt({ place, profile }: { place: Place; profile: Profile }):
     [forecast, date, timezone],
   );
 
+  // The chart is below the fold, so it renders after the first frame.
+  const isChartMounted = useDeferredValue(true, false);
+
   return (
     <Page
       inTabs
@@ -67,7 +70,7 @@ export function TodayAt({ place, profile }: { place: Place; profile: Profile }):
       <LocationNotice following={place.isCurrent} />
       {today && <AdviceCard timezone={timezone} {...today} />}
       {doseJ > 0 && <DayTotal title="Today’s sun" share={shareOfBurn(doseJ, profile.skinType)} />}
-      {today && (
+      {today && isChartMounted && (
         <Panel>
           <Part title="Through the day" note={note}>
             <DayCurve timezone={timezone} {...today} />
