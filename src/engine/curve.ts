@@ -36,7 +36,7 @@ export function clip(curve: Curve, { from, to }: Span): UvPoint[] {
 }
 
 /** Each straight piece of the curve within a span. */
-export function pieces(curve: Curve, span: Span): [UvPoint, UvPoint][] {
+function pieces(curve: Curve, span: Span): [UvPoint, UvPoint][] {
   const points = clip(curve, span);
   return points.slice(1).map((end, index) => [points[index] ?? end, end]);
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Coordinates, Facts, Instant, Place, PlaceMatch } from '../types';
 
-export const LONGEST_NAME = 60;
+const LONGEST_NAME = 60;
 
 export const PlaceName = v.pipe(
   v.string(),
