@@ -95,11 +95,13 @@ export function SwitchRow({
         <Caption {...text} />
       </Pressable>
       <Switch
-        aria-label={text.title}
+        // Unlike View, the native Switch does not map aria-label.
+        accessibilityLabel={text.title}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: accent, false: lineStrong }}
         ios_backgroundColor={lineStrong}
+        style={styles.switch}
         {...thumb}
       />
     </View>
@@ -118,4 +120,6 @@ const useStyles = paletteStyles((palette) => ({
   },
   pressed: { backgroundColor: palette.well },
   switchRow: { paddingRight: space.card },
+  // On iOS, Switch defaults to alignSelf: 'flex-start'.
+  switch: { alignSelf: 'center' },
 }));
