@@ -39,7 +39,12 @@ export function EstimateCard({
         </Words>
         <LevelTag uv={uv} />
       </Across>
-      <Words as={granted.burnsToday ? 'display' : 'title'} tone="onHero" testID="estimate" aria-live="polite">
+      <Words
+        as={granted.burnsToday ? 'display' : 'title'}
+        tone="onHero"
+        testID="estimate"
+        accessibilityLiveRegion="polite"
+      >
         {timeToLimit(granted, now)}
       </Words>
       {notes.map((note) => (
