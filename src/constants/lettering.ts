@@ -16,8 +16,10 @@ const serif = (fontSize: number, lineHeight: number, letterSpacing = 0): TextSty
 });
 
 export const lettering = {
-  giant: serif(116, 124, -4),
-  dial: serif(60, 70, -1),
+  // iOS shifts text upward when lineHeight is under the font's own (1.371 em). At these two sizes the shift
+  // is visible, so they keep a full line height and their callers tighten it with negative margins.
+  giant: serif(116, 160, -4),
+  dial: serif(60, 84, -1),
   display: serif(34, 41, -0.4),
   title: serif(26, 32, -0.2),
   heading: serif(20, 26),

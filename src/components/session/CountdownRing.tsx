@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Curve } from '../../engine/curve';
 import { SHOWN_MINUTES_CAP } from '../../engine/dose';
 import { outlookOf, WARNING_SHARE } from '../../engine/outlook';
@@ -35,7 +35,9 @@ export function CountdownRing({ session, curve }: { session: Session; curve: Cur
                   : 'Time left'}
           </Words>
           {outlook.burnsToday && !capped ? (
-            <Words as="dial">{countdown(left)}</Words>
+            <Words as="dial" style={styles.countdown}>
+              {countdown(left)}
+            </Words>
           ) : (
             <Words as={capped ? 'display' : 'title'} centred maxFontSizeMultiplier={1.2}>
               {timeToLimit(outlook, live.countedTo)}
@@ -49,3 +51,5 @@ export function CountdownRing({ session, curve }: { session: Session; curve: Cur
     </Ring>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { marginVertical: -7 } });

@@ -81,5 +81,5 @@ export function UvNow({ place, forecast, day }: { place: Place; forecast: Foreca
 const styles = StyleSheet.create({
   place: { minHeight: TARGET, gap: space.small },
   figure: { alignItems: 'flex-start', paddingVertical: space.tight },
-  number: { marginTop: -10, marginBottom: -4, paddingRight: space.tight },
+  number: { marginTop: -28, marginBottom: -22, paddingRight: space.tight },
 });
