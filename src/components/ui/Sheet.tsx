@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -71,8 +72,11 @@ function SheetBody({ title, overline, onClose, pinned, footer, children }: Props
 
 /** A sheet over the current screen. It holds the focus, and closes with Back or Escape. */
 export function Sheet(props: Props): ReactNode {
+  // A Modal is presented above the navigator, so it would cover a route that opens over its screen.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
