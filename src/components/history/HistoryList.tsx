@@ -24,6 +24,8 @@ import { DELETE_WIDTH, DeleteAction, EntryRow } from './EntryRow';
 
 const PLACES = 'places';
 const PLACES_AT_FIRST = 3;
+/** Horizontal movement, in points, beyond which a touch becomes a swipe and cancels the row's press. */
+const SWIPE_THRESHOLD = 8;
 
 export function HistoryList(): ReactNode {
   const now = useNow();
@@ -119,6 +121,7 @@ export function HistoryList(): ReactNode {
         swipeGestureBegan={setSwiped}
         onRowDidClose={(key) => setSwiped((open) => (open === key ? null : open))}
         rightOpenValue={-DELETE_WIDTH}
+        directionalDistanceChangeThreshold={SWIPE_THRESHOLD}
         disableRightSwipe
         closeOnRowPress={false}
         closeOnRowBeginSwipe
