@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-import { PHONE_CONTEXT_OPTIONS } from './scripts/web/appDriver';
 import { findChromiumExecutable } from './scripts/web/chromium';
 
 export default defineConfig({
@@ -14,7 +13,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     launchOptions: { executablePath: findChromiumExecutable() },
-    ...PHONE_CONTEXT_OPTIONS,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

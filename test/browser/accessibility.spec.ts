@@ -7,7 +7,6 @@ import { expect, test } from './support/fixtures';
 /** Waits for `visibleText`, then expects axe to report no violation on the page. */
 async function expectNoViolations(page: Page, visibleText: string) {
   await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
-  await page.evaluate(axeSource);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const summaries = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect.soft(summaries, `axe violations on the screen with "${visibleText}"`).toEqual([]);
@@ -15,7 +14,10 @@ async function expectNoViolations(page: Page, visibleText: string) {
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`axe in the ${colorScheme} appearance`, () => {
-    test.use({ colorScheme });
+    test.beforeEach(async ({ page }) => {
+      await page.emulateMedia({ colorScheme });
+      await page.addInitScript(axeSource);
+    });
 
     test('finds nothing in onboarding', async ({ app, page }) => {
       await page.goto('/');

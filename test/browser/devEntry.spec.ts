@@ -1,8 +1,10 @@
 import { PRO_USER } from '../../scripts/web/appDriver';
 import { expect, test } from './support/fixtures';
 
-test.use({ viewport: { width: 1280, height: 900 } });
-test.beforeEach(({ app }) => app.launch(PRO_USER));
+test.beforeEach(async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await app.launch(PRO_USER);
+});
 
 test('the dev panel shows what the widgets and the live activity were handed', async ({ app, page }) => {
   await app.startSession();

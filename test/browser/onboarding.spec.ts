@@ -31,6 +31,7 @@ test('no skin type is preselected', async ({ app, page }) => {
 });
 
 test('a new user completes a session on the bundled forecast, across a reload', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.goto('/');
   await openLocationStep(app);
   await app.tapButton('Allow location');
@@ -52,7 +53,10 @@ test('a new user completes a session on the bundled forecast, across a reload', 
 });
 
 test.describe('with location denied', () => {
-  test.use({ permissions: [] });
+  test.beforeEach(async ({ context }) => {
+    await context.clearPermissions();
+    await context.grantPermissions([]);
+  });
 
   test('check 9: a typed place shows its UV on Today', async ({ app, page }) => {
     await page.goto('/');

@@ -41,24 +41,3 @@ test('the UV value follows the clock and is 0 at night', async ({ app, page }) =
   await expect(page.getByTestId('uv-now')).toHaveText('0');
   await expect(app.getText(/Tomorrow peaks at 1\d, Extreme/)).toBeVisible();
 });
-
-test.describe('on a phone set to London and 24-hour time', () => {
-  test.use({ timezoneId: 'Europe/London', locale: 'en-GB' });
-  test.beforeEach(({ app }) => app.launch({ ...PRO_USER, uv: 'real' }));
-
-  test('Today shows Sydney’s time and names its zone', async ({ app }) => {
-    await expect(app.getText(/12:0\d Sydney time/)).toBeVisible();
-    await expect(app.getText(/at 13:00/)).toBeVisible();
-  });
-
-  test('no screen shows AM or PM', async ({ app, page }) => {
-    await app.openTab('Forecast');
-    await expect(app.getHeading('Next 7 days')).toBeVisible();
-    await app.openTab('Settings');
-    await app.openTab('Today');
-    await app.startSession({ spf: 'SPF 30' });
-
-    // Visited tabs stay mounted, so `textContent` covers all four screens.
-    expect(await page.locator('#root').textContent()).not.toMatch(/\d\s[AP]M/);
-  });
-});

@@ -1,27 +1,63 @@
-import { test as baseTest, expect } from '@playwright/test';
-import { AppDriver, START_TIME } from '../../../scripts/web/appDriver';
+import { test as baseTest, type BrowserContext, expect } from '@playwright/test';
+import { AppDriver, PHONE_CONTEXT_OPTIONS, START_TIME } from '../../../scripts/web/appDriver';
 
-/** Provides `app`, and fails any test that logs a console error or sends a request to another origin. */
-export const test = baseTest.extend<{ app: AppDriver; startTime: number }>({
-  startTime: [START_TIME, { option: true }],
-  // A temporary profile on disk: the default incognito context imports the place list five times slower.
-  async context({ playwright, launchOptions }, runTest) {
-    const context = await playwright.chromium.launchPersistentContext('', launchOptions);
+interface WorkerFixtures {
+  /** Context options that cannot change after launch. Tests with other values get their own worker. */
+  regionOptions: { locale?: string; timezoneId?: string };
+  workerContext: BrowserContext;
+}
+
+export const test = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
+  regionOptions: [{}, { scope: 'worker', option: true }],
+
+  // One temporary on-disk profile per worker. It keeps the compiled bundle between tests, and imports the
+  // place list several times faster than Playwright's default incognito context.
+  workerContext: [
+    async ({ playwright, launchOptions, regionOptions }, runTests) => {
+      const context = await playwright.chromium.launchPersistentContext('', {
+        ...launchOptions,
+        ...PHONE_CONTEXT_OPTIONS,
+        ...regionOptions,
+        reducedMotion: 'reduce',
+      });
+      await context.clock.install();
+      await runTests(context);
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Resets the worker's context to a fresh install in Sydney at START_TIME. */
+  async context({ workerContext: context, baseURL }, runTest) {
+    const [blankPage] = context.pages();
+    const cdpSession = await context.newCDPSession(blankPage);
+    await cdpSession.send('Storage.clearDataForOrigin', { origin: baseURL, storageTypes: 'all' });
+    await context.clock.setSystemTime(START_TIME);
+    await context.grantPermissions(PHONE_CONTEXT_OPTIONS.permissions);
+    await context.setGeolocation(PHONE_CONTEXT_OPTIONS.geolocation);
+    await context.setOffline(false);
+
     await runTest(context);
-    await context.close();
+
+    await Promise.all(
+      context
+        .pages()
+        .filter((page) => page !== blankPage)
+        .map((page) => page.close()),
+    );
   },
-  page: ({ context }, runTest) => runTest(context.pages()[0]),
-  async app({ page, context, baseURL, startTime }, runTest) {
+
+  /** Fails any test that logs a console error or sends a request to another origin. */
+  async app({ page, baseURL }, runTest) {
     const consoleErrors: string[] = [];
     const externalUrls: string[] = [];
     page.on('pageerror', (error) => consoleErrors.push(error.message));
     page.on('console', (message) => {
       if (message.type() === 'error') consoleErrors.push(message.text());
     });
-    context.on('request', (request) => {
+    page.on('request', (request) => {
       if (new URL(request.url()).origin !== baseURL) externalUrls.push(request.url());
     });
-    await page.clock.install({ time: startTime });
 
     await runTest(new AppDriver(page));
 
