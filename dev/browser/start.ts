@@ -1,9 +1,13 @@
 import './frame.css';
+import { enableScreens } from 'react-native-screens';
 import { mount } from '../../src/mount';
 import { settled } from '../../src/state/app';
 import { setOption, setStandIns, setUpUser, skip } from './controls';
 import { showPanel } from './panel';
 import { awaitDelivery, notifier, services, store } from './services';
+
+// The default on iOS and Android. It hides inactive tabs, which could otherwise take keyboard focus.
+enableScreens();
 
 const changed = setStandIns(new URLSearchParams(location.search));
 const app = mount(services);

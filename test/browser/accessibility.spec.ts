@@ -110,3 +110,14 @@ test.describe('the Setup sheet', () => {
     await expect(app.getButton('Start session')).toBeVisible();
   });
 });
+
+test('keyboard focus never enters an inactive tab', async ({ app, page }) => {
+  await app.launch(PRO_USER);
+  await app.openTab('History');
+
+  const tabPressCount = 15;
+  for (let pressIndex = 0; pressIndex < tabPressCount; pressIndex += 1) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+  }
+});

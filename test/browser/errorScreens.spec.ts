@@ -31,3 +31,25 @@ test('an unreadable database is erased only after a confirmation', async ({ app 
 
   await expect(app.getButton('I understand')).toBeVisible();
 });
+
+for (const url of ['/summary', '/paywall']) {
+  test(`a launch at ${url} with nothing to show there opens Today once`, async ({ app, page }) => {
+    await app.restart({ url });
+
+    await expect(page).toHaveURL('/');
+    await expect(page.getByTestId('uv-now')).toHaveCount(1);
+  });
+}
+
+test('a screen that crashes offers a way back to Today', async ({ app, page }) => {
+  await app.setOption('sample', 'week');
+  await app.queryRows("UPDATE sessions SET timezone = 'Invalid/Zone'");
+  // React logs the caught error, which would otherwise fail the test.
+  await page.evaluate(() => (console.error = () => undefined));
+  await app.openTab('History');
+  await expect(app.getHeading('This screen ran into a problem')).toBeVisible();
+
+  await app.tapButton('Go to Today');
+
+  await expect(app.getButton('Start session')).toBeVisible();
+});

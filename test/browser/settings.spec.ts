@@ -68,6 +68,15 @@ test.describe('on the Settings tab', () => {
     await expect(page.getByRole('main')).toHaveCSS('background-color', darkBackground);
   });
 
+  test('tapping a daily summary opens Today', async ({ app }) => {
+    await app.toggleSwitch('Daily summary');
+    await app.advanceClock(20 * HOUR);
+
+    await app.tapButton('Open');
+
+    await expect(app.getButton('Start session')).toBeVisible();
+  });
+
   test('the daily summary is scheduled at the chosen time on each remaining forecast day', async ({
     app,
   }) => {
