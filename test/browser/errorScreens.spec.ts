@@ -43,7 +43,11 @@ for (const url of ['/summary', '/paywall']) {
 
 test('a screen that crashes offers a way back to Today', async ({ app, page }) => {
   await app.setOption('sample', 'week');
-  await app.queryRows("UPDATE sessions SET timezone = 'Invalid/Zone'");
+  // History renders the oldest session, and Today does not.
+  await app.queryRows(
+    "UPDATE sessions SET timezone = 'Invalid/Zone' WHERE startedAt = (SELECT min(startedAt) FROM sessions)",
+  );
+  await app.restart();
   // React logs the caught error, which would otherwise fail the test.
   await page.evaluate(() => (console.error = () => undefined));
   await app.openTab('History');
