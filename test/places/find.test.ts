@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { openAtlasFile } from '../../dev/standins/atlasFile';
-import { getSamplePlaces } from '../../scripts/atlas/samplePlaces';
+import { getSamplePlaces } from '../../scripts/bench/samplePlaces';
 import { LONGEST_QUERY, MAX_RESULTS } from '../../src/engine/placeNames/limits';
 import { createPlaceSearch } from '../../src/services/places/placeSearch';
 
