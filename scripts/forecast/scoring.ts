@@ -1,3 +1,4 @@
+import { mean } from 'd3-array';
 import * as v from 'valibot';
 import type { Coordinates, Instant } from '../../src/types';
 
@@ -33,8 +34,7 @@ const TOO_LOW_TOLERANCE = 1;
 
 /** Returns the mean of the `values` that are not NaN, or NaN if there are none. */
 function getMean(values: number[]): number {
-  const numbers = values.filter((value) => !Number.isNaN(value));
-  return numbers.reduce((sum, value) => sum + value, 0) / numbers.length;
+  return mean(values) ?? NaN;
 }
 
 async function scoreStation(getUv: UvModel, rows: Measurement[]): Promise<Score> {

@@ -11,9 +11,9 @@ export interface StaticServer {
   close: () => void;
 }
 
-/** Serves `directory` as a single-page app on a free loopback port. */
-export async function startStaticServer(directory = EXPORT_DIRECTORY): Promise<StaticServer> {
-  const handleRequest = sirv(directory, { single: true, etag: true, maxAge: 3600 });
+/** Serves EXPORT_DIRECTORY as a single-page app on a free loopback port. */
+export async function startStaticServer(): Promise<StaticServer> {
+  const handleRequest = sirv(EXPORT_DIRECTORY, { single: true, etag: true, maxAge: 3600 });
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;

@@ -94,11 +94,22 @@ export function zoneNote(
   return sameClocks(at, place.timezone, phone.timezone) ? null : `${place.name} time`;
 }
 
+/** Returns `timeText`, followed by the place's `zoneNote` if it has one: "1 PM Sydney time". */
+export function appendZoneNote(
+  timeText: string,
+  place: Pick<PlaceMatch, 'name' | 'timezone'>,
+  phone: ClockFace,
+  at: Instant,
+): string {
+  const note = zoneNote(place, phone, at);
+  return note ? `${timeText} ${note}` : timeText;
+}
+
 /** "Peak UV 9, Very high, at 1 PM." */
 export function peakSentence({ peak, peakAt }: UvDay, place: PlaceMatch, phone: ClockFace): string {
   if (peakAt === null) return `Peak UV ${uvWithLevel(peak)}.`;
-  const time = [formatHour(peakAt, { ...phone, timezone: place.timezone }), zoneNote(place, phone, peakAt)];
-  return `Peak UV ${uvWithLevel(peak)}, at ${time.filter(Boolean).join(' ')}.`;
+  const timeText = formatHour(peakAt, { ...phone, timezone: place.timezone });
+  return `Peak UV ${uvWithLevel(peak)}, at ${appendZoneNote(timeText, place, phone, peakAt)}.`;
 }
 
 /** "21 min left", "Paused · 21 min left" or "No burn expected today". */

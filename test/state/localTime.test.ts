@@ -1,12 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { openAtlasFile } from '../../dev/standins/atlasFile';
+import { createProviderAt } from '../../dev/cli/forecast';
 import { uvAt } from '../../src/engine/curve';
 import { lockScreenContent } from '../../src/engine/lockScreen';
 import { outlookOf } from '../../src/engine/outlook';
 import { daysAhead } from '../../src/engine/uvDay';
 import { widgetTimeline } from '../../src/engine/widgetTimeline';
-import { createClearSkyProvider } from '../../src/services/forecast/clearSkyProvider';
-import { createPlaceSearch } from '../../src/services/places/placeSearch';
 import { addPlace } from '../../src/state/places';
 import { setAlerts } from '../../src/state/settings';
 import { AUCKLAND, CUSCO, LONDON, MADRID, SYDNEY, TROMSO } from '../support/places';
@@ -16,15 +14,10 @@ import { constantUv, PEAKED_DAY } from '../support/uvProfiles';
 
 const ALL_ALERTS = { dailySummary: true, highUv: true };
 
-const bundledProvider = createClearSkyProvider({
-  now: () => Date.now(),
-  places: createPlaceSearch(openAtlasFile),
-  openAtlas: openAtlasFile,
-});
-
 async function createPhoneOnBundledForecast(position, isoTime) {
-  const { getForecast } = bundledProvider;
-  const phone = await createOnboardedPhone({ position, now: Date.parse(isoTime), getForecast });
+  const now = Date.parse(isoTime);
+  const { getForecast } = createProviderAt(now);
+  const phone = await createOnboardedPhone({ position, now, getForecast });
   await phone.run(setAlerts, ALL_ALERTS);
   return phone;
 }

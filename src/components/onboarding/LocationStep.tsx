@@ -10,7 +10,6 @@ import { PlaceFinder } from '../places/PlaceFinder';
 import { Action, Callout, Page, PlainRow, RowPanel } from '../ui';
 import { GlobeIllustration } from './GlobeIllustration';
 import { StepTitle } from './StepTitle';
-import { useHardwareBack } from './useHardwareBack';
 
 const SLOW_FIX = 5 * SECOND;
 
@@ -19,7 +18,6 @@ export function LocationStep({ skinType, onBack }: { skinType: SkinType; onBack:
   const { location, fix } = useAppState((state) => ({ location: state.location, fix: state.fix }));
   const place = useFacts(activePlace);
   const [typing, setTyping] = useState(false);
-  useHardwareBack(onBack);
 
   useEffect(() => {
     if (place) void finishOnboarding(app, skinType);

@@ -3,7 +3,6 @@ import type { SkinType } from '../../types';
 import { Action, Page } from '../ui';
 import { SkinChoices } from './SkinChoices';
 import { StepTitle } from './StepTitle';
-import { useHardwareBack } from './useHardwareBack';
 
 interface Props {
   value: SkinType | null;
@@ -13,7 +12,6 @@ interface Props {
 }
 
 export function SkinStep({ value, onChange, onBack, onContinue }: Props): ReactNode {
-  useHardwareBack(onBack);
   return (
     <Page footer={<Action label="Continue" disabled={value === null} onPress={onContinue} />}>
       <StepTitle

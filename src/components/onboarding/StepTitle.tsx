@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radius } from '../../constants/metrics';
 import { paletteStyles } from '../../state/hooks/usePalette';
 import { Across, Down, PageTitle, Words } from '../ui';
+import { useHardwareBack } from './useHardwareBack';
 
 const STEPS = [1, 2, 3];
 
@@ -10,11 +11,13 @@ interface Props {
   step: number;
   title: string;
   text: string;
+  /** Called by both the Back button and Android's system Back. */
   onBack: () => void;
 }
 
 export function StepTitle({ step, title, text, onBack }: Props): ReactNode {
   const styles = useStyles();
+  useHardwareBack(onBack);
   return (
     <Down gap="wide">
       <Across gap="tight">

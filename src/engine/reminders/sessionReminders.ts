@@ -1,6 +1,6 @@
 import type { ClockFace, Instant, Reminder, ReminderKind, Session } from '../../types';
 import { outlookOf, WARNING_SHARE } from '../outlook';
-import { duration, percent, zoneNote } from '../phrases';
+import { appendZoneNote, duration, percent } from '../phrases';
 import { REAPPLY_EVERY } from '../session';
 import type { Situation } from '../situation';
 import { formatTime, MINUTE } from '../zonedTime';
@@ -16,9 +16,7 @@ export function awaitsReapplication(id: string, session: Session): boolean {
 
 /** "9:25 AM", or "9:25 AM Sydney time" where the phone's offset differs from the place's. */
 function formatPlaceTime(at: Instant, { placeName, timezone }: Session, phone: ClockFace): string {
-  const time = formatTime(at, { ...phone, timezone });
-  const note = zoneNote({ name: placeName, timezone }, phone, at);
-  return note ? `${time} ${note}` : time;
+  return appendZoneNote(formatTime(at, { ...phone, timezone }), { name: placeName, timezone }, phone, at);
 }
 
 export function sessionReminders({ outing, now, phone }: Situation): Reminder[] {

@@ -1,4 +1,5 @@
 import { midMonthPeaks, type Site, weekAhead } from '../../engine/clearSky/week';
+import { assertCoordinates } from '../../engine/coordinates';
 import type { Instant } from '../../types';
 import type { Almanac, ForecastProvider, PlaceSearch, SqlConnection } from '../contracts';
 import { loadSkyModel } from './loadSkyModel';
@@ -12,8 +13,7 @@ interface Dependencies {
 /** Creates a provider that computes clear-sky UV on the device for any coordinates and date. */
 export function createClearSkyProvider({ now, places, openAtlas }: Dependencies): ForecastProvider & Almanac {
   async function loadSite(lat: number, lon: number): Promise<Site> {
-    if (!(Math.abs(lat) <= 90)) throw new RangeError(`lat must be from -90 to 90; received ${lat}.`);
-    if (!(Math.abs(lon) <= 180)) throw new RangeError(`lon must be from -180 to 180; received ${lon}.`);
+    assertCoordinates({ lat, lon });
     const atlas = await openAtlas();
     const [{ timezone }, getSky] = await Promise.all([
       places.describe(lat, lon),

@@ -1,3 +1,4 @@
+import { assertCoordinates } from '../../engine/coordinates';
 import { distanceKm } from '../../engine/distance';
 import type { Neighbour } from '../../engine/placeNames/locality';
 import type { Coordinates } from '../../types';
@@ -48,9 +49,7 @@ export async function findTownsAround(
   spot: Coordinates,
   reachKm: number,
 ): Promise<[Town, ...Town[]]> {
-  if (!(Math.abs(spot.lat) <= 90 && Math.abs(spot.lon) <= 180)) {
-    throw new RangeError(`${spot.lat}, ${spot.lon} is not a latitude and a longitude.`);
-  }
+  assertCoordinates(spot);
   let [closest, ...others] = await findTownsWithin(atlas, spot, reachKm);
   if (!closest || closest.distanceKm > reachKm) {
     const [row] = await atlas.rows(CLOSEST_CLUSTER, toCartesian(spot));
