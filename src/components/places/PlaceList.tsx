@@ -32,6 +32,7 @@ export function PlaceList({ onSelect }: { onSelect: (place: Place) => void }): R
     <PlaceRow
       key={place.id}
       place={place}
+      isActive={place.id === activeId}
       onSelect={() => onSelect(place)}
       onEdit={() => setEditing(place)}
     />

@@ -3,22 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/metrics';
 import { uvAt } from '../../engine/curve';
 import { regionAndCountry } from '../../engine/phrases';
-import { activePlace } from '../../engine/places';
-import { useFacts, useNow } from '../../state/hooks/useApp';
+import { useNow } from '../../state/hooks/useApp';
 import { useForecast } from '../../state/hooks/useForecast';
 import type { Place } from '../../types';
 import { IconAction, layout, LevelTag, PressRow, Tag } from '../ui';
 
 interface Props {
   place: Place;
+  isActive: boolean;
   onSelect: () => void;
   onEdit: () => void;
 }
 
-export function PlaceRow({ place, onSelect, onEdit }: Props): ReactNode {
+export function PlaceRow({ place, isActive, onSelect, onEdit }: Props): ReactNode {
   const now = useNow();
   const { forecast, loading } = useForecast(place);
-  const active = useFacts((facts) => activePlace(facts)?.id === place.id);
   const uvNow = forecast ? (
     <LevelTag uv={uvAt(forecast.hourly, now)} />
   ) : (
@@ -28,9 +27,9 @@ export function PlaceRow({ place, onSelect, onEdit }: Props): ReactNode {
     <View style={[layout.across, styles.row]}>
       <View style={layout.fill}>
         <PressRow
-          icon={active ? 'checkmark-circle' : 'ellipse-outline'}
+          icon={isActive ? 'checkmark-circle' : 'ellipse-outline'}
           title={place.name}
-          detail={[active && 'On Today', regionAndCountry(place)].filter(Boolean).join(' · ')}
+          detail={[isActive && 'On Today', regionAndCountry(place)].filter(Boolean).join(' · ')}
           tag={uvNow}
           arrow={null}
           onPress={onSelect}

@@ -12,6 +12,7 @@ const WIDTH = 170;
 const HEIGHT = 150;
 const HORIZON = 118;
 const ZENITH = 36;
+const sineScale = scaleLinear([-1, 0, 1], [HEIGHT - 8, HORIZON, ZENITH]);
 const STARS = [
   [28, 48, 1.2],
   [62, 20, 1.6],
@@ -23,7 +24,7 @@ const STARS = [
 
 /** Projects a solar altitude in degrees to a y coordinate. Negative altitudes are compressed to fit. */
 function projectAltitude(altitude: number): number {
-  return scaleLinear([-1, 0, 1], [HEIGHT - 8, HORIZON, ZENITH])(Math.sin((altitude * Math.PI) / 180));
+  return sineScale(Math.sin((altitude * Math.PI) / 180));
 }
 
 /** The sun at its real height, on today's path across the sky. */

@@ -88,6 +88,5 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.frostLine,
     backgroundColor: palette.frost,
   },
-
   tileLabel: { letterSpacing: 0.8 },
 }));

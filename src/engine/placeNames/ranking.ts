@@ -21,12 +21,12 @@ const MAX_HIDDEN_MATCH_DEFICIT = 32;
 const ACCENTED_LETTER = /[\u00df-\u024f\u1e00-\u1eff]/;
 const SHORT_PREFIX = /^[a-z]{2,3}$/;
 
-const toPhrase = (text: string): string => expandAbbreviations(tokenizeText(text)).join(' ');
+const toPhrase = (words: string[]): string => expandAbbreviations(words).join(' ');
 
 export function rankCandidates(candidates: readonly Candidate[], text: string): PlaceMatch[] {
   const queryWords = tokenizeText(text);
   const queryKey = queryWords.join('');
-  const queryPhrase = toPhrase(text);
+  const queryPhrase = toPhrase(queryWords);
   const literalQuery = text.normalize('NFC').toLowerCase();
   const hasAccents = ACCENTED_LETTER.test(literalQuery);
   const isShortPrefix = SHORT_PREFIX.test(queryKey);
@@ -35,7 +35,7 @@ export function rankCandidates(candidates: readonly Candidate[], text: string): 
     .map(({ place, score }) => {
       const nameWords = tokenizeText(place.name);
       const nameKey = nameWords.join('');
-      const namePhrases = [place.name, ...splitBilingualName(place.name)].map(toPhrase);
+      const namePhrases = [nameWords, ...splitBilingualName(place.name).map(tokenizeText)].map(toPhrase);
       const hasSameWords =
         queryWords.length > 1 && namePhrases.some((phrase) => phrase.startsWith(queryPhrase));
       const matchesStart =

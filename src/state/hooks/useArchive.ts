@@ -4,11 +4,12 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { isPro } from '../../engine/facts';
 import { dailyPeaks, finishedSessions, sessionInContext } from '../../services/storage/archive';
 import type { DailyPeak, Place, Session } from '../../types';
 import { SESSIONS_KEY } from '../sessions';
 import { read } from '../update';
-import { useApp } from './useApp';
+import { useApp, useFacts } from './useApp';
 
 const PAGE = 20;
 
@@ -21,9 +22,10 @@ export function useDailyPeaks({ id, lastCheckedAt }: Place): UseQueryResult<Dail
   });
 }
 
-/** Finished sessions, newest first, read a page at a time. */
+/** Finished sessions, newest first, read a page at a time. History needs Pro, so nothing is read without it. */
 export function usePastSessions(): UseInfiniteQueryResult<Session[]> {
   const app = useApp();
+  const hasPro = useFacts(isPro);
   return useInfiniteQuery({
     queryKey: [SESSIONS_KEY],
     queryFn: ({ pageParam }) => read(app, (db) => finishedSessions(db, pageParam, PAGE)),
@@ -31,6 +33,7 @@ export function usePastSessions(): UseInfiniteQueryResult<Session[]> {
     getNextPageParam: (last, pages) => (last.length < PAGE ? null : pages.length * PAGE),
     select: ({ pages }) => pages.flat(),
     staleTime: Infinity,
+    enabled: hasPro,
   });
 }
 
